@@ -1,0 +1,65 @@
+import {
+  type ClockTime,
+  dateAt,
+  daysBetween,
+  type Instant,
+  type IsoDate,
+  MINUTE,
+  minutesOf,
+  timeAt,
+  type Zone,
+} from './campus-time';
+
+const styles = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  hour: { hour: 'numeric' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+  month: { month: 'short' },
+  monthDay: { month: 'short', day: 'numeric' },
+  short: { weekday: 'short', month: 'short', day: 'numeric' },
+  long: { weekday: 'long', month: 'long', day: 'numeric' },
+  withYear: { year: 'numeric', month: 'short', day: 'numeric' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type Style = keyof typeof styles;
+type ClockStyle = 'time' | 'hour';
+export type DateStyle = Exclude<Style, ClockStyle>;
+
+/** Times, dates and money as the campus writes them, whatever the device's zone. */
+export interface CampusFormat {
+  clockTime: (time: ClockTime, style?: ClockStyle) => string;
+  time: (instant: Instant) => string;
+  date: (date: IsoDate, style?: DateStyle) => string;
+  /** "Today", "Tomorrow", "Yesterday" or the date. */
+  day: (date: IsoDate, now: Instant, style?: DateStyle) => string;
+  money: (cents: number) => string;
+}
+
+const nearbyDays: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+export function campusFormat(zone: Zone, locale: string, currency: string): CampusFormat {
+  // Making a formatter is slow on phones, so each is made once and only when needed.
+  const dateFormats: Partial<Record<Style, Intl.DateTimeFormat>> = {};
+  let moneyFormat: Intl.NumberFormat | undefined;
+
+  const write = (style: Style, wallClock: number): string =>
+    (dateFormats[style] ??= new Intl.DateTimeFormat(locale, { ...styles[style], timeZone: 'UTC' })).format(
+      wallClock,
+    );
+
+  const format: CampusFormat = {
+    clockTime: (time, style = 'time') => write(style, minutesOf(time) * MINUTE),
+    time: (instant) => format.clockTime(timeAt(zone, instant)),
+    date: (date, style = 'short') => write(style, Date.parse(date)),
+    day: (date, now, style) => nearbyDays[daysBetween(dateAt(zone, now), date)] ?? format.date(date, style),
+    money: (cents) =>
+      (moneyFormat ??= new Intl.NumberFormat(locale, {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: 2,
+        maximumFractionDigits: 2,
+      })).format(cents / 100),
+  };
+  return format;
+}

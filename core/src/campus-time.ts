@@ -1,0 +1,60 @@
+/** A calendar date, `YYYY-MM-DD`. */
+export type IsoDate = string;
+/** A time on the campus's clocks, `HH:MM`. */
+export type ClockTime = string;
+/** Milliseconds since the Unix epoch. */
+export type Instant = number;
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export interface ZonePeriod {
+  from: Instant;
+  offsetMinutes: number;
+  /** Such as "EST". */
+  label: string;
+}
+
+/** A time zone as a table that the server sends, since phones have no reliable zone arithmetic. */
+export interface Zone {
+  name: string;
+  /** In order. The first also covers all earlier times. */
+  periods: readonly ZonePeriod[];
+}
+
+export function periodAt(zone: Zone, instant: Instant): ZonePeriod {
+  const period = zone.periods.findLast(({ from }) => from <= instant) ?? zone.periods[0];
+  if (!period) throw new Error(`The time zone ${zone.name} has no offsets.`);
+  return period;
+}
+
+const offsetAt = (zone: Zone, instant: Instant): number => periodAt(zone, instant).offsetMinutes * MINUTE;
+const wallClock = (zone: Zone, instant: Instant): string =>
+  new Date(instant + offsetAt(zone, instant)).toISOString();
+
+export const dateAt = (zone: Zone, instant: Instant): IsoDate => wallClock(zone, instant).slice(0, 10);
+export const timeAt = (zone: Zone, instant: Instant): ClockTime => wallClock(zone, instant).slice(11, 16);
+
+/** A time that occurs twice is the earlier one, and a time that the clocks skip moves forward. */
+export function instantOf(zone: Zone, date: IsoDate, time: ClockTime = '00:00'): Instant {
+  const wall = Date.parse(date) + minutesOf(time) * MINUTE;
+  const before = offsetAt(zone, wall - DAY);
+  const after = offsetAt(zone, wall + DAY);
+  const fits = (offset: number): boolean => offsetAt(zone, wall - offset) === offset;
+  return wall - (!fits(before) && fits(after) ? after : before);
+}
+
+export const minutesOf = (time: ClockTime): number =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+export const clockTimeOf = (minutes: number): ClockTime =>
+  new Date(minutes * MINUTE).toISOString().slice(11, 16);
+export const isoInstant = (instant: Instant): string => new Date(instant).toISOString();
+
+export const addDays = (date: IsoDate, days: number): IsoDate =>
+  isoInstant(Date.parse(date) + days * DAY).slice(0, 10);
+export const daysBetween = (from: IsoDate, to: IsoDate): number => (Date.parse(to) - Date.parse(from)) / DAY;
+
+/** 1 is Monday and 7 is Sunday. */
+export const weekdayOf = (date: IsoDate): number => new Date(date).getUTCDay() || 7;
+export const mondayOf = (date: IsoDate): IsoDate => addDays(date, 1 - weekdayOf(date));

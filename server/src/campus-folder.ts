@@ -1,0 +1,67 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Instant, Zone } from '@campus/core/campus-time';
+import { type CampusProfile, campusProfile } from '@campus/core/features/config/contract';
+import * as z from 'zod/mini';
+import { checkSetup, SetupError } from './settings';
+import { isZoneName, zoneNamed } from './zones';
+
+function isLocale(locale: string): boolean {
+  try {
+    return Intl.DateTimeFormat.supportedLocalesOf(locale).length > 0;
+  } catch {
+    return false;
+  }
+}
+
+const phoneApp = z.strictObject({
+  /** The bundle id, the Android package and the scheme of the sign-in return link. */
+  id: z
+    .string()
+    .check(
+      z.regex(/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/, 'Use a reversed domain such as edu.example.campus'),
+    ),
+  appleTeamId: z.optional(
+    z.string().check(z.regex(/^[A-Z0-9]{10}$/, 'Use the ten characters that Apple gave your team')),
+  ),
+  androidFingerprints: z.optional(
+    z.array(
+      z
+        .string()
+        .check(z.regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'Use a SHA-256 fingerprint such as 14:6D:…')),
+    ),
+  ),
+});
+
+const campusFile = z.strictObject({
+  ...campusProfile.shape,
+  locale: z.string().check(z.refine(isLocale, 'Use a language tag such as en-US')),
+  timeZone: z.string().check(z.refine(isZoneName, 'Use an IANA name such as America/New_York')),
+  links: z._default(campusProfile.shape.links, {}),
+  emergencyNumbers: z._default(campusProfile.shape.emergencyNumbers, []),
+  phoneApp: z.optional(phoneApp),
+});
+
+/** Everything particular to one university that is not in the database. */
+export interface Campus {
+  folder: string;
+  profile: CampusProfile;
+  zone: Zone;
+  phoneApp: z.infer<typeof phoneApp> | undefined;
+}
+
+async function readJson(path: string): Promise<unknown> {
+  try {
+    return JSON.parse(new TextDecoder().decode(await readFile(path)));
+  } catch (error) {
+    throw new SetupError(
+      `Can't read ${path}: ${(error as Error).message}\nCAMPUS_DIR names the folder that holds it.`,
+    );
+  }
+}
+
+export async function readCampus(folder: string, now: Instant): Promise<Campus> {
+  const path = join(folder, 'campus.json');
+  const { timeZone, phoneApp, ...profile } = checkSetup(path, campusFile, await readJson(path));
+  return { folder, profile, phoneApp, zone: zoneNamed(timeZone, now, profile.locale) };
+}

@@ -1,0 +1,24 @@
+import { Command } from 'commander';
+import { features } from '../features';
+import { ImportRefused } from '../imports/reading';
+import { SetupError } from '../settings';
+import { addImportCommands } from './import-commands';
+import { storeOpener } from './open-store';
+
+const program = new Command('npm run campus --').description("Looks after a campus's data and set-up.");
+const withStore = storeOpener(features);
+addImportCommands(
+  program,
+  withStore,
+  features.flatMap((feature) => feature.importKinds ?? []),
+);
+for (const feature of features) feature.commands?.(program, withStore);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A reader such as `head` may close the pipe early, which is no fault.
+  if ((error as NodeJS.ErrnoException).code === 'EPIPE') process.exit();
+  console.error(error instanceof ImportRefused || error instanceof SetupError ? error.message : error);
+  process.exitCode = 1;
+}

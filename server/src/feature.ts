@@ -1,0 +1,27 @@
+import type { Finding } from '@campus/core/content/finding';
+import type { Command } from 'commander';
+import type { Migration } from 'kysely';
+import type { WithStore } from './cli/open-store';
+import type { StoredContent } from './content/stored-content';
+import type { Context } from './context';
+import type { Viewer } from './http/gate';
+import type { Route } from './http/route';
+import type { ImportKind } from './imports/import-kind';
+import type { Job } from './jobs/jobs';
+
+/** All that one feature adds to the server. */
+export interface Feature {
+  /** They run in the order of their names, across all features. */
+  migrations?: Record<string, Migration>;
+  routes?: (context: Context) => Route[];
+  /** Records that editors keep in the console. */
+  content?: StoredContent[];
+  importKinds?: ImportKind[];
+  jobs?: Job[];
+  /** Adds to `npm run campus`. */
+  commands?: (program: Command, withStore: WithStore) => void;
+  /** What an editor ought to mend, for the console's front page. */
+  findings?: (context: Context) => Promise<Finding[]>;
+  /** What the feature stores about one person, by heading, for their download. */
+  personalData?: (context: Context, viewer: Viewer) => Promise<Record<string, unknown>>;
+}

@@ -1,0 +1,49 @@
+import cookie from '@fastify/cookie';
+import formBody from '@fastify/formbody';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import type { Settings } from '../settings';
+import { notFound, sendError } from './errors';
+
+const BODY_LIMIT_BYTES = 1024 * 1024;
+
+// Safe by default: a reply that may be cached, or that is a page, replaces the header concerned.
+const defaultHeaders = {
+  'cache-control': 'private, no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'referrer-policy': 'same-origin',
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
+export async function createHttp(settings: Settings): Promise<FastifyInstance> {
+  const http = Fastify({
+    logger: {
+      level: settings.LOG_LEVEL,
+      // A database error's other properties quote the row, which may be personal.
+      serializers: { err: ({ name, message, stack = '' }) => ({ type: name, message, stack }) },
+    },
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    routerOptions: { maxParamLength: 600 },
+    frameworkErrors: sendError,
+  });
+  await http.register(cookie, { hook: false });
+  await http.register(formBody);
+  http.setErrorHandler(sendError);
+  http.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
+  http.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(defaultHeaders);
+    done();
+  });
+  http.addHook('onResponse', (request, reply, done) => {
+    // The route's pattern, since an address can hold a one-time code or what someone searched for.
+    http.log.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+  return http;
+}

@@ -1,0 +1,106 @@
+import type { ContentType } from '@campus/core/content/content-type';
+import { type RawBuilder, sql } from 'kysely';
+import { contentId, type ContentName } from '../content/content-table';
+import { copyRows } from './copy-rows';
+import {
+  EXAMPLES_SHOWN,
+  type ImportChanges,
+  type Importing,
+  type ImportKind,
+  type Tally,
+} from './import-kind';
+import type { Reading } from './reading';
+
+export interface SourceRecord<Fields> {
+  /** What identifies the record from one export to the next, such as a UID or a building's code. */
+  key: string;
+  line?: number;
+  fields: Fields;
+}
+
+interface ContentImport<Fields extends object> extends Omit<ImportKind, 'preview' | 'store'> {
+  type: ContentType<ContentName, Fields>;
+  read: (reading: Reading) => AsyncIterable<SourceRecord<NoInfer<Fields>>>;
+  /** Which of the source's rows go when a file no longer lists them. By default, all do. */
+  removable?: (importing: Importing) => RawBuilder<unknown>;
+}
+
+async function* validRecords<Fields extends object>(
+  { type, read }: ContentImport<Fields>,
+  reading: Reading,
+): AsyncIterable<{ id: string; fields: Fields }> {
+  const seen = new Set<string>();
+  for await (const { key, line, fields } of read(reading)) {
+    const id = contentId(key);
+    const { data, error } = type.fields.safeParse(fields);
+    for (const { path, message } of error?.issues ?? [])
+      reading.report({ key, line, column: path.join('.'), cause: message });
+    if (!data) continue;
+    if (seen.has(id))
+      reading.report({ line, advisory: true, cause: `"${key}" is listed again. The first one is used.` });
+    else yield { id, fields: data };
+    seen.add(id);
+  }
+}
+
+async function storeRecords<Fields extends object>(
+  definition: ContentImport<Fields>,
+  importing: Importing,
+): Promise<ImportChanges> {
+  const { db, client, reading, source, actor } = importing;
+  const table = sql.table(definition.type.name);
+  const now = new Date(reading.now);
+  const newVersion = sql`version = version + 1, updated_at = ${now}, updated_by = ${actor}`;
+  const tally = async (statement: RawBuilder<unknown>): Promise<Tally> => {
+    const { rows } = await sql<{ name: string; count: number }>`
+      with touched as (${statement} returning fields ->> ${definition.type.searchFields[0]} as name)
+      select name, count(*) over () from touched limit ${EXAMPLES_SHOWN}
+    `.execute(db);
+    return { count: rows[0]?.count ?? 0, examples: rows.map(({ name }) => name) };
+  };
+
+  let listed = 0;
+  await sql`create temporary table incoming (id text collate "C", record jsonb) on commit drop`.execute(db);
+  await copyRows(client, 'incoming', validRecords(definition, reading), ({ id, fields }) => {
+    listed += 1;
+    return [id, JSON.stringify(fields)];
+  });
+  await sql`analyze incoming`.execute(db);
+
+  await sql`
+    update ${table} set sources = sources || ${source}::text from incoming
+    where incoming.id = ${table}.id and ${source} <> all(sources)
+  `.execute(db);
+  const changed = await tally(sql`
+    update ${table} set imported = record, deleted_by = nullif(deleted_by, 'source'), ${newVersion} from incoming
+    where incoming.id = ${table}.id and sources[1] = ${source} and (imported <> record or deleted_by = 'source')
+  `);
+  const added = await tally(sql`
+    insert into ${table} (id, sources, imported, updated_at, updated_by)
+    select id, array[${source}], record, ${now}, ${actor} from incoming
+    where not exists (select from ${table} where ${table}.id = incoming.id)
+  `);
+
+  const unlisted = sql`${!importing.hasUnknownRow()} and ${source} = any(sources)
+    and (${definition.removable?.(importing) ?? sql`true`})
+    and id <> all(${[...importing.keptKeys].map(contentId)})
+    and not exists (select from incoming where incoming.id = ${table}.id)`;
+  const removed = await tally(sql`
+    update ${table} set deleted_by = 'source', ${newVersion}
+    where ${unlisted} and cardinality(sources) = 1 and deleted_by is null
+  `);
+  await sql`update ${table} set sources = array_remove(sources, ${source}) where ${unlisted}`.execute(db);
+
+  return { added, changed, removed, unchanged: listed - added.count - changed.count };
+}
+
+/** Makes an import of a content type from its reader. Editors' changes and deletions survive it. */
+export function contentImport<Fields extends object>(definition: ContentImport<Fields>): ImportKind {
+  return {
+    ...definition,
+    async *preview(reading) {
+      for await (const { id, fields } of validRecords(definition, reading)) yield { id, ...fields };
+    },
+    store: (importing) => storeRecords(definition, importing),
+  };
+}

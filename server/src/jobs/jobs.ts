@@ -1,0 +1,53 @@
+import { dateAt, instantOf } from '@campus/core/campus-time';
+import { Logger, run, runMigrations, type Runner } from 'graphile-worker';
+import { sql } from 'kysely';
+import type pg from 'pg';
+import type { Context } from '../context';
+import { type Db, inTransaction } from '../db/database';
+
+/** Work that one instance does in the background. A failed run is tried again later. */
+export interface Job {
+  /** Lower case, with underscores. */
+  name: string;
+  repeats?: 'every-minute' | 'hourly' | 'nightly';
+  run: (context: Context, payload: unknown) => Promise<void>;
+}
+
+const NIGHTLY_CAMPUS_TIME = '03:00';
+
+export async function migrateJobQueue(pgPool: pg.Pool): Promise<void> {
+  await inTransaction(pgPool, async ({ db }) => {
+    // The queue's own migrator fails when two instances create its schema together.
+    await sql`select pg_advisory_xact_lock(hashtext('job queue'))`.execute(db);
+    await runMigrations({ pgPool, logger: new Logger(() => () => undefined) });
+  });
+}
+
+/** Queues a job. In a transaction, it is queued only if that commits. */
+export async function addJob(db: Db, { name }: Job, payload: object): Promise<void> {
+  await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`.execute(db);
+}
+
+export function runJobs(context: Context): Promise<Runner> {
+  const { campus, clock, features, log, pool } = context;
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const night = new Date(instantOf(campus.zone, dateAt(campus.zone, clock.now()), NIGHTLY_CAMPUS_TIME));
+  const cron = {
+    'every-minute': '* * * * *',
+    hourly: '0 * * * *',
+    nightly: `${night.getUTCMinutes()} ${night.getUTCHours()} * * *`,
+  };
+  return run({
+    pgPool: pool,
+    concurrency: 2,
+    noHandleSignals: true,
+    logger: new Logger(() => (level, message) => log[String(level) === 'error' ? 'error' : 'debug'](message)),
+    taskList: Object.fromEntries(
+      jobs.map((job) => [job.name, (payload: unknown) => job.run(context, payload)]),
+    ),
+    crontab:
+      jobs
+        .map(({ name, repeats }) => (repeats ? `${cron[repeats]} ${name} ?max=3&jobKey=${name}\n` : ''))
+        .join('') || '\n',
+  });
+}

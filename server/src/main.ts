@@ -1,0 +1,43 @@
+import { join } from 'node:path';
+import closeWithGrace from 'close-with-grace';
+import { readCampus } from './campus-folder';
+import { openDatabase } from './db/database';
+import { migrate } from './db/migrate';
+import { features } from './features';
+import { serveBuiltPages } from './http/built-pages';
+import { runJobs } from './jobs/jobs';
+import { createServer } from './server';
+import { systemClock as clock } from './services/clock';
+import { readEnvironment, serverSettings, SetupError } from './settings';
+
+async function start(): Promise<void> {
+  const settings = readEnvironment(serverSettings, process.env);
+  const campus = await readCampus(settings.CAMPUS_DIR, clock.now());
+  const database = openDatabase(settings.DATABASE_URL);
+  await migrate(database, features);
+
+  const { http, context } = await createServer({
+    ...database,
+    settings,
+    campus,
+    clock,
+    identity: null,
+    courses: null,
+    billing: null,
+    mailer: null,
+  });
+  await serveBuiltPages(http, join(import.meta.dirname, '../..'));
+  await http.listen({ host: settings.HOST, port: settings.PORT });
+  const jobs = await runJobs(context);
+
+  closeWithGrace({ delay: 20_000 }, async ({ err }) => {
+    if (err) http.log.error({ err }, 'stopping after an error');
+    await Promise.all([http.close(), jobs.stop()]);
+    await database.pool.end();
+  });
+}
+
+await start().catch((error: unknown) => {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exit(1);
+});

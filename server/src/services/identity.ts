@@ -1,0 +1,4 @@
+/** The university's single sign-on. */
+export interface IdentityProvider {
+  protocol: 'oidc' | 'saml';
+}

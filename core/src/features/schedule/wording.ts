@@ -1,0 +1,56 @@
+import type { CampusFormat } from '../../campus-format';
+import { addDays, type Instant, MINUTE, mondayOf } from '../../campus-time';
+import type { ClassSession } from './class-days';
+import type { AcademicDate, ClassPlace, ClassSlot } from './contract';
+
+export function describePlace({ buildingName, room }: ClassPlace): string {
+  return [buildingName, room].filter(Boolean).join(' ') || 'Room to be announced';
+}
+
+/** As the registrar writes it, such as "ENG 204". */
+export function shortPlace({ buildingCode, buildingName, room }: ClassPlace): string {
+  return [buildingCode || buildingName, room].filter(Boolean).join(' ');
+}
+
+export function describeHours({ startTime, endTime }: ClassSlot, format: CampusFormat): string {
+  return `${format.clockTime(startTime)} – ${format.clockTime(endTime)}`;
+}
+
+/** What one slot has that the other hasn't, such as "3:00 PM, Science Center 204". */
+export function describeDifference(slot: ClassSlot, other: ClassSlot, format: CampusFormat): string {
+  const otherDay = slot.date !== other.date;
+  const parts = [
+    otherDay && format.date(slot.date),
+    (otherDay || slot.startTime !== other.startTime) && format.clockTime(slot.startTime),
+    describePlace(slot) !== describePlace(other) && describePlace(slot),
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+/** Empty for a meeting that is as usual. */
+export function describeStatus(session: ClassSession, format: CampusFormat): string {
+  const { status, usual, change } = session;
+  if (status === 'cancelled') return 'Cancelled';
+  if (!change?.movedTo) return '';
+  if (status === 'moved-away') return `Moved to ${describeDifference(change.movedTo, usual, format)}`;
+  const former = describeDifference(usual, session, format);
+  return former ? `Moved from ${former}` : 'Moved';
+}
+
+export function describeException(
+  { kind, name, startDate, followsWeekday }: AcademicDate,
+  format: CampusFormat,
+): string {
+  if (kind === 'swap' && followsWeekday)
+    return `Follows ${format.date(addDays(mondayOf(startDate), followsWeekday - 1), 'weekday')}'s timetable`;
+  return kind === 'closure' ? `Classes cancelled: ${name}` : `No classes: ${name}`;
+}
+
+/** Such as "in 12 min" or "in 2 h 5 min". */
+export function countdown(to: Instant, now: Instant): string {
+  const total = Math.ceil((to - now) / MINUTE);
+  if (total <= 0) return 'now';
+  const hours = Math.floor(total / 60);
+  const minutes = total % 60;
+  return ['in', hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+}

@@ -1,4 +1,32 @@
+import type { Role } from '@campus/core/access';
+
+/** A person as sign-on describes them. Issuer and subject key the account; e-mail never does. */
+export interface Identity {
+  issuer: string;
+  subject: string;
+  displayName: string;
+  email: string | null;
+  universityId: string | null;
+  roles: Role[];
+}
+
+/** One trip to sign-on. It is kept in the database, so any instance can end it, and only once. */
+export interface SignOnAttempt {
+  /** Travels with the browser, and comes back with the answer. */
+  state: string;
+  /** Stays with us, and binds the answer to this attempt. */
+  secret: string;
+}
+
 /** The university's single sign-on. */
 export interface IdentityProvider {
-  protocol: 'oidc' | 'saml';
+  /** How long a sign-in lasts, which is also how long roles can outlive someone's leaving. */
+  sessionDays: number;
+  signInUrl: (attempt: SignOnAttempt, forceLogin: boolean) => Promise<string>;
+  /** Verifies the fields that the browser brought back, and rejects unless they answer this attempt. */
+  identify: (attempt: SignOnAttempt, answer: Record<string, string>) => Promise<Identity | 'cancelled'>;
+  /** Our own SAML metadata. */
+  metadata?: () => string;
+  /** Describes the working connection, or rejects with a `SetupError` that says how to mend it. */
+  check: () => Promise<string>;
 }

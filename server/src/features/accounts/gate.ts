@@ -1,11 +1,25 @@
-import { ApiError } from '@campus/core/api/errors';
 import type { Context } from '../../context';
 import type { Gate } from '../../http/gate';
+import { editorOf } from '../grants/editors';
+import { accessTokens } from './access-tokens';
+import { signInAgain } from './users';
 
-export function createGate(context: Context): Gate {
-  const refuse = (): Promise<never> =>
-    Promise.reject(
-      new ApiError('unauthenticated', `Sign in to ${context.campus.profile.shortName} to see this.`),
-    );
-  return { viewerOf: refuse, editorOf: refuse };
+export function createGate({ settings, db, clock, hold }: Context): Gate {
+  const tokens = accessTokens(settings);
+  const endedSessions = hold({
+    tables: ['endedSessions'],
+    async load() {
+      const rows = await db.selectFrom('endedSessions').select('id').execute();
+      return new Set(rows.map(({ id }) => id));
+    },
+  });
+
+  return {
+    async viewerOf({ headers: { authorization = '' } }) {
+      const viewer = tokens.read(authorization.replace(/^Bearer /i, ''), clock.now());
+      if (!viewer || (await endedSessions()).has(viewer.sessionId)) throw signInAgain();
+      return viewer;
+    },
+    editorOf: (viewer) => editorOf(db, viewer),
+  };
 }

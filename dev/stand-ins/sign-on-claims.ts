@@ -1,0 +1,14 @@
+import type { SampleAccount } from '../sample-campus/accounts';
+
+export const SAMPLE_DOMAIN = 'wrenfield.example';
+export const SIGN_ON_PATH = '/sign-on';
+
+/** What the sample sign-on says about a person, in either protocol. */
+export function claimsOf(account: Omit<SampleAccount, 'label'>): Record<string, string | string[]> {
+  return {
+    displayName: account.name,
+    mail: account.email,
+    eduPersonUniqueId: `${account.universityId}@${SAMPLE_DOMAIN}`,
+    eduPersonAffiliation: account.affiliations,
+  };
+}

@@ -1,0 +1,23 @@
+import { deleteAccount, getProfile, updateProfile } from '@campus/core/features/accounts/contract';
+import type { Context } from '../../context';
+import { route, type Route } from '../../http/route';
+import { endSessions } from './sessions';
+import { profileOf, userById } from './users';
+
+export function profileRoutes(context: Context): Route[] {
+  const { db } = context;
+  return [
+    route(getProfile, async ({ viewer }) => profileOf(await userById(db, viewer.userId))),
+    route(updateProfile, async ({ viewer, input }) => {
+      if (Object.keys(input).length > 0)
+        await db.updateTable('users').set(input).where('id', '=', viewer.userId).execute();
+      return profileOf(await userById(db, viewer.userId));
+    }),
+    route(deleteAccount, async ({ viewer }) => {
+      await endSessions(context, 'userId', viewer.userId);
+      // Each feature's personal rows refer to the user, and go with it.
+      await db.deleteFrom('users').where('id', '=', viewer.userId).execute();
+      return {};
+    }),
+  ];
+}

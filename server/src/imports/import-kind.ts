@@ -2,6 +2,7 @@ import type { Area } from '@campus/core/access';
 import type { Campus } from '../campus-folder';
 import type { Transaction } from '../db/database';
 import type { Reading } from './reading';
+import type { Columns } from './table/columns';
 
 export const EXAMPLES_SHOWN = 20;
 
@@ -37,6 +38,8 @@ export interface ImportKind {
   area: Area;
   /** Such as "iCalendar (.ics)". */
   formats: string;
+  /** A table's columns, for matching on screen and for templates. */
+  columns?: Columns;
   /** Each file name is a source of its own, so that several calendars add up instead of replacing each other. */
   sourcePerFile?: boolean;
   /** The records as `preview` prints them. It needs no database. */

@@ -65,6 +65,11 @@ export function runImport({ pool, campus, clock }: Store, request: ImportRequest
       hasUnknownRow: () => unknownRow,
     });
     if (changes.added.count + changes.changed.count + changes.unchanged === 0) throw emptyFile(file);
+    if (unknownRow)
+      request.report({
+        advisory: true,
+        cause: 'Nothing is removed until the bad rows are mended, since one could be any record.',
+      });
     if (dryRun) await sql`rollback to savepoint untouched`.execute(transaction.db);
     else if (isLargeRemoval(changes) && !confirmRemoval) throw new RemovalNeedsConfirming(file, changes);
     return changes;

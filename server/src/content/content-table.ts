@@ -11,6 +11,8 @@ export interface ContentTable<Fields extends object = Record<string, unknown>> {
   sources: Generated<string[]>;
   imported: Generated<Partial<Fields>>;
   edits: Generated<Partial<Fields>>;
+  /** Imported fields that an editor has emptied. */
+  cleared: Generated<string[]>;
   fields: GeneratedAlways<Fields>;
   draft: Generated<boolean>;
   publishAt: Date | null;
@@ -73,7 +75,8 @@ export async function createContentTable(db: Kysely<unknown>, name: ContentName)
       sources text[] not null default '{}',
       imported jsonb not null default '{}',
       edits jsonb not null default '{}',
-      fields jsonb not null generated always as (imported || edits) stored,
+      cleared text[] not null default '{}',
+      fields jsonb not null generated always as ((imported || edits) - cleared) stored,
       draft boolean not null default false,
       publish_at timestamptz,
       expire_at timestamptz,

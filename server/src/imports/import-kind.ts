@@ -40,6 +40,8 @@ export interface ImportKind {
   formats: string;
   /** A table's columns, for matching on screen and for templates. */
   columns?: Columns;
+  /** The options that this kind uses, so that the upload page offers them. */
+  asks?: ('dates' | 'staffOnly')[];
   /** Each file name is a source of its own, so that several calendars add up instead of replacing each other. */
   sourcePerFile?: boolean;
   /** The records as `preview` prints them. It needs no database. */

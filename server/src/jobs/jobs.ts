@@ -10,6 +10,8 @@ export interface Job {
   /** Lower case, with underscores. */
   name: string;
   repeats?: 'every-minute' | 'hourly' | 'nightly';
+  /** Also runs when a server starts. */
+  atStart?: boolean;
   run: (context: Context, payload: unknown) => Promise<void>;
 }
 
@@ -28,7 +30,7 @@ export async function addJob(db: Db, { name }: Job, payload: object): Promise<vo
   await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`.execute(db);
 }
 
-export function runJobs(context: Context): Promise<Runner> {
+export async function runJobs(context: Context): Promise<Runner> {
   const { campus, clock, features, log, pool } = context;
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
   const night = new Date(instantOf(campus.zone, dateAt(campus.zone, clock.now()), NIGHTLY_CAMPUS_TIME));
@@ -37,7 +39,7 @@ export function runJobs(context: Context): Promise<Runner> {
     hourly: '0 * * * *',
     nightly: `${night.getUTCMinutes()} ${night.getUTCHours()} * * *`,
   };
-  return run({
+  const runner = await run({
     pgPool: pool,
     concurrency: 2,
     noHandleSignals: true,
@@ -50,4 +52,7 @@ export function runJobs(context: Context): Promise<Runner> {
         .map(({ name, repeats }) => (repeats ? `${cron[repeats]} ${name} ?max=3&jobKey=${name}\n` : ''))
         .join('') || '\n',
   });
+  for (const { name } of jobs.filter(({ atStart }) => atStart))
+    await runner.addJob(name, {}, { jobKey: name, maxAttempts: 3 });
+  return runner;
 }

@@ -1,0 +1,52 @@
+import { type Map as MapLibre, Marker } from 'maplibre-gl';
+import { type CSSProperties, type ReactNode, useEffect, useState } from 'react';
+import { createPortal } from 'react-dom';
+import type { MapMarker } from '../map-view';
+
+const bareButton: CSSProperties = {
+  all: 'unset',
+  display: 'block',
+  cursor: 'pointer',
+  pointerEvents: 'auto',
+};
+
+interface MarkerProps extends MapMarker {
+  map: MapLibre;
+  order: number;
+}
+
+export function MapLibreMarker({ map, order, position, content, anchorY, action }: MarkerProps): ReactNode {
+  const [element] = useState(() => document.createElement('div'));
+  const { lat, lng } = position;
+
+  useEffect(() => {
+    // Left without a role and a name, the wrapper would be announced as one more button, "Map marker".
+    element.setAttribute('role', 'none');
+    const anchor = anchorY === undefined ? 'center' : 'top';
+    const marker = new Marker({ element, anchor, offset: [0, -(anchorY ?? 0)] });
+    marker.setLngLat([lng, lat]).addTo(map);
+    element.removeAttribute('aria-label');
+    element.style.setProperty('pointer-events', 'none');
+    return () => void marker.remove();
+  }, [map, element, lat, lng, anchorY]);
+
+  useEffect(() => element.style.setProperty('z-index', String(order)), [element, order]);
+
+  // The keyboard reaches buildings through search and the list, not through dozens of pins.
+  return createPortal(
+    action ? (
+      <button
+        type="button"
+        tabIndex={-1}
+        aria-label={action.label}
+        onClick={action.onPress}
+        style={bareButton}
+      >
+        {content}
+      </button>
+    ) : (
+      <div aria-hidden>{content}</div>
+    ),
+    element,
+  );
+}

@@ -46,10 +46,10 @@ export function entryOn({ calendar }: Schedule, kind: CalendarKind, date: IsoDat
 
 export const takesPlace = ({ status }: ClassSession): boolean => status === 'as-usual' || status === 'moved';
 
-type Planned = Pick<ClassSession, 'id' | 'course' | 'usual' | 'change'>;
+export type PlannedMeeting = Pick<ClassSession, 'id' | 'course' | 'usual' | 'change'>;
 
 /** A course's meetings as the timetable has them on a date, each with any change to it. */
-export function plannedOn(schedule: Schedule, course: ScheduledCourse, date: IsoDate): Planned[] {
+export function plannedOn(schedule: Schedule, course: ScheduledCourse, date: IsoDate): PlannedMeeting[] {
   if (entryOn(schedule, 'no-classes', date)) return [];
   const timetableDay = entryOn(schedule, 'swap', date)?.followsWeekday ?? weekdayOf(date);
   return course.meetings
@@ -74,7 +74,7 @@ function statusOn(date: IsoDate, change: ClassChange | undefined, closed: boolea
 
 export function classDay(schedule: Schedule, date: IsoDate, zone: Zone): ClassDay {
   const closure = entryOn(schedule, 'closure', date);
-  const movedHere = (course: ScheduledCourse): Planned[] =>
+  const movedHere = (course: ScheduledCourse): PlannedMeeting[] =>
     course.changes
       .filter((change) => change.date !== date && change.movedTo?.date === date)
       .flatMap((change) =>
@@ -103,10 +103,12 @@ export function classDay(schedule: Schedule, date: IsoDate, zone: Zone): ClassDa
 }
 
 /** Both dates are included. */
+export function datesBetween(from: IsoDate, to: IsoDate): IsoDate[] {
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => addDays(from, days));
+}
+
 export function classDays(schedule: Schedule, from: IsoDate, to: IsoDate, zone: Zone): ClassDay[] {
-  return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) =>
-    classDay(schedule, addDays(from, days), zone),
-  );
+  return datesBetween(from, to).map((date) => classDay(schedule, date, zone));
 }
 
 /** Online and to-be-announced classes that run on some day between two dates. */

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { classChangeRoutes } from './routes';
 
-export const classChanges: Feature = {};
+export const classChanges: Feature = { routes: classChangeRoutes };

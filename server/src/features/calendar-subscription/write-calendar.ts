@@ -3,16 +3,23 @@ import { type ClassSession, classDay, datesBetween } from '@campus/core/features
 import type { Schedule } from '@campus/core/features/schedule/contract';
 import { describeException, describePlace, describeStatus } from '@campus/core/features/schedule/wording';
 import ical, { type ICalEventData, ICalEventStatus, ICalEventTransparency } from 'ical-generator';
-import { type Campus, formatOf } from '../../campus-folder';
+import type { Campus } from '../../campus-folder';
+import { formatOf } from '../schedule/format-of';
 import { contentId } from '../../content/content-table';
 
 const REFRESH_SECONDS = 3600;
-const prefixes: Partial<Record<ClassSession['status'], string>> = { cancelled: 'Cancelled: ', moved: 'Moved: ' };
+const prefixes: Partial<Record<ClassSession['status'], string>> = {
+  cancelled: 'Cancelled: ',
+  moved: 'Moved: ',
+};
 
 /** Each meeting is an event of its own in UTC, which every calendar reads alike, unlike rules with exceptions. */
 export function writeCalendar(schedule: Schedule, campus: Campus, host: string, now: Instant): string {
   const format = formatOf(campus);
-  const identity = (key: string): Pick<ICalEventData, 'id' | 'stamp'> => ({ id: `${contentId(key)}@${host}`, stamp: new Date(now) });
+  const identity = (key: string): Pick<ICalEventData, 'id' | 'stamp'> => ({
+    id: `${contentId(key)}@${host}`,
+    stamp: new Date(now),
+  });
   const dates = [
     ...new Set(
       schedule.courses.flatMap(({ startDate, endDate, changes }) => [
@@ -36,7 +43,10 @@ export function writeCalendar(schedule: Schedule, campus: Campus, host: string, 
     }));
 
   const exceptions = schedule.calendar
-    .filter(({ kind, startDate, endDate }) => kind !== 'term' && dates.some((date) => startDate <= date && date <= endDate))
+    .filter(
+      ({ kind, startDate, endDate }) =>
+        kind !== 'term' && dates.some((date) => startDate <= date && date <= endDate),
+    )
     .map((entry): ICalEventData => ({
       ...identity(entry.id),
       allDay: true,
@@ -46,5 +56,9 @@ export function writeCalendar(schedule: Schedule, campus: Campus, host: string, 
       transparency: ICalEventTransparency.TRANSPARENT,
     }));
 
-  return ical({ name: `${campus.profile.shortName} classes`, ttl: REFRESH_SECONDS, events: [...meetings, ...exceptions] }).toString();
+  return ical({
+    name: `${campus.profile.shortName} classes`,
+    ttl: REFRESH_SECONDS,
+    events: [...meetings, ...exceptions],
+  }).toString();
 }

@@ -2,22 +2,38 @@ import { randomUUID } from 'node:crypto';
 import type { CampusFormat } from '@campus/core/campus-format';
 import type { PlannedMeeting } from '@campus/core/features/schedule/class-days';
 import { describeDifference, describePlace } from '@campus/core/features/schedule/wording';
-import { formatOf } from '../../campus-folder';
+import { formatOf } from '../schedule/format-of';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { Viewer } from '../../http/gate';
 import { announceTo } from '../announcements/announce';
 
-function wordingOf({ course, usual, change }: PlannedMeeting, format: CampusFormat): [title: string, body: string] {
+function wordingOf(
+  { course, usual, change }: PlannedMeeting,
+  format: CampusFormat,
+): [title: string, body: string] {
   const day = format.date(usual.date);
   const subject = `The ${format.clockTime(usual.startTime)} class`;
-  if (!change) return [`${course.code} is back to normal on ${day}`, `${subject} meets as usual: ${describePlace(usual)}.`];
-  if (!change.movedTo) return [`${course.code} is cancelled on ${day}`, `${subject} won't meet. ${change.note}`];
-  return [`${course.code} has moved on ${day}`, `${subject} moves to ${describeDifference(change.movedTo, usual, format)}. ${change.note}`];
+  if (!change)
+    return [
+      `${course.code} is back to normal on ${day}`,
+      `${subject} meets as usual: ${describePlace(usual)}.`,
+    ];
+  if (!change.movedTo)
+    return [`${course.code} is cancelled on ${day}`, `${subject} won't meet. ${change.note}`];
+  return [
+    `${course.code} has moved on ${day}`,
+    `${subject} moves to ${describeDifference(change.movedTo, usual, format)}. ${change.note}`,
+  ];
 }
 
 /** Tells everyone else in the class how the meeting now stands. */
-export async function announceChange({ campus, clock }: Context, transaction: Db, viewer: Viewer, meeting: PlannedMeeting): Promise<void> {
+export async function announceChange(
+  { campus, clock }: Context,
+  transaction: Db,
+  viewer: Viewer,
+  meeting: PlannedMeeting,
+): Promise<void> {
   const people = await transaction
     .selectFrom('enrollments')
     .select('universityId')

@@ -3,7 +3,7 @@ import { changeClass, undoClassChange } from '@campus/core/features/class-change
 import { endAfterMove, faultOfMove, isOver } from '@campus/core/features/class-changes/rules';
 import { describeDifference } from '@campus/core/features/schedule/wording';
 import { sql } from 'kysely';
-import { formatOf } from '../../campus-folder';
+import { formatOf } from '../schedule/format-of';
 import type { Context } from '../../context';
 import { route, type Route } from '../../http/route';
 import { slotOf, timetableOf } from '../schedule/timetable';
@@ -20,7 +20,8 @@ export function classChangeRoutes(context: Context): Route[] {
       if (fault) throw new ApiError('refused', fault.message, { [fault.field]: fault.message });
       const movedTo = moveTo && { ...moveTo, endTime: endAfterMove(usual, moveTo.startTime) };
       const slot = movedTo && slotOf(movedTo, (await timetableOf(context)).placeOf);
-      if (slot && !describeDifference(slot, usual, formatOf(campus))) throw new ApiError('refused', 'Choose another room, day or time.');
+      if (slot && !describeDifference(slot, usual, formatOf(campus)))
+        throw new ApiError('refused', 'Choose another room, day or time.');
 
       const change = { date: key.date, startTime: key.startTime, note };
       await db.transaction().execute(async (transaction) => {
@@ -36,7 +37,11 @@ export function classChangeRoutes(context: Context): Route[] {
           )
           .returning('date')
           .executeTakeFirst();
-        if (saved) await announceChange(context, transaction, viewer, { ...meeting, change: { ...change, movedTo: slot } });
+        if (saved)
+          await announceChange(context, transaction, viewer, {
+            ...meeting,
+            change: { ...change, movedTo: slot },
+          });
       });
       await changes.caughtUp();
       return {};

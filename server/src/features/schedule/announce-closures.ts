@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { dateAt, daysBetween, type Instant, type IsoDate } from '@campus/core/campus-time';
 import { datesBetween } from '@campus/core/features/schedule/class-days';
 import { sql } from 'kysely';
-import { type Campus, formatOf } from '../../campus-folder';
+import type { Campus } from '../../campus-folder';
+import { formatOf } from './format-of';
 import { liveRecords } from '../../content/content-table';
 import type { Db } from '../../db/database';
 import { announceToAll } from '../announcements/announce';
@@ -11,18 +12,35 @@ import { announceToAll } from '../announcements/announce';
 export async function announceClosures(db: Db, campus: Campus, now: Instant): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('announce closures'))`.execute(db);
   const today = dateAt(campus.zone, now);
-  const closures = await liveRecords(db, 'academicCalendar', now, { where: sql`fields ->> 'kind' = 'closure'` });
-  const rows = await db.selectFrom('announcedClosures').select('date').where('date', '>=', today).orderBy('date').execute();
+  const closures = await liveRecords(db, 'academicCalendar', now, {
+    where: sql`fields ->> 'kind' = 'closure'`,
+  });
+  const rows = await db
+    .selectFrom('announcedClosures')
+    .select('date')
+    .where('date', '>=', today)
+    .orderBy('date')
+    .execute();
   const announced = new Set(rows.map(({ date }) => date));
   const reopened = new Set(announced);
 
   async function announce(dates: IsoDate[], title: string, body: string): Promise<void> {
     const written = dates.map((date) => formatOf(campus).date(date));
     const unbroken = daysBetween(dates[0] ?? today, dates.at(-1) ?? today) === dates.length - 1;
-    const when = dates.length > 3 || (unbroken && dates.length > 1) ? `${written[0]} to ${written.at(-1)}` : written.join(' and ');
+    const when =
+      dates.length > 3 || (unbroken && dates.length > 1)
+        ? `${written[0]} to ${written.at(-1)}`
+        : written.join(' and ');
     await announceToAll(
       db,
-      { key: randomUUID(), title: `${title} ${when}`, body, topic: 'classes', path: `/schedule?date=${dates[0]}`, audiences: ['student', 'staff'] },
+      {
+        key: randomUUID(),
+        title: `${title} ${when}`,
+        body,
+        topic: 'classes',
+        path: `/schedule?date=${dates[0]}`,
+        audiences: ['student', 'staff'],
+      },
       now,
     );
   }
@@ -35,10 +53,16 @@ export async function announceClosures(db: Db, campus: Campus, now: Instant): Pr
       reopened.delete(date);
     }
     if (fresh.length === 0) continue;
-    await db.insertInto('announcedClosures').values(fresh.map((date) => ({ date }))).execute();
+    await db
+      .insertInto('announcedClosures')
+      .values(fresh.map((date) => ({ date })))
+      .execute();
     await announce(fresh, 'Classes are cancelled', name);
   }
   if (reopened.size === 0) return;
-  await db.deleteFrom('announcedClosures').where('date', 'in', [...reopened]).execute();
+  await db
+    .deleteFrom('announcedClosures')
+    .where('date', 'in', [...reopened])
+    .execute();
   await announce([...reopened], 'Classes are back on', 'The closure has been called off.');
 }

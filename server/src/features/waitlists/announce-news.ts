@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { describeDeadline, type Standing, waitlistNews, type WaitlistNews } from '@campus/core/features/waitlists/rules';
+import type { CampusFormat } from '@campus/core/campus-format';
+import type { Zone } from '@campus/core/campus-time';
+import {
+  describeDeadline,
+  type Standing,
+  waitlistNews,
+  type WaitlistNews,
+} from '@campus/core/features/waitlists/rules';
 import { sql } from 'kysely';
-import { type Campus, formatOf } from '../../campus-folder';
+import { formatOf } from '../schedule/format-of';
 import { readFlags } from '../../content/flags';
 import type { Importing } from '../../imports/import-kind';
 import { type AddressedMessage, announceEach } from '../announcements/announce';
@@ -14,10 +21,21 @@ interface ChangedStanding extends Omit<Standing, 'offerExpiresAt'> {
   positionBefore: number | null;
 }
 
-function wordingOf(news: WaitlistNews, course: string, { position, offerExpiresAt }: Standing, campus: Campus): { title: string; body: string } {
-  if (news === 'moved-up') return { title: `You moved up the ${course} waitlist`, body: `You are now number ${position}.` };
-  if (news === 'enrolled') return { title: `You're enrolled in ${course}`, body: "You're off the waitlist, and the class is in your schedule." };
-  const deadline = offerExpiresAt ? `by ${describeDeadline(offerExpiresAt, campus.zone, formatOf(campus))}` : 'soon';
+function wordingOf(
+  news: WaitlistNews,
+  course: string,
+  { position, offerExpiresAt }: Standing,
+  zone: Zone,
+  format: CampusFormat,
+): { title: string; body: string } {
+  if (news === 'moved-up')
+    return { title: `You moved up the ${course} waitlist`, body: `You are now number ${position}.` };
+  if (news === 'enrolled')
+    return {
+      title: `You're enrolled in ${course}`,
+      body: "You're off the waitlist, and the class is in your schedule.",
+    };
+  const deadline = offerExpiresAt ? `by ${describeDeadline(offerExpiresAt, zone, format)}` : 'soon';
   return { title: `A seat is open in ${course}`, body: `Register ${deadline} to take it.` };
 }
 
@@ -32,12 +50,27 @@ export async function announceWaitlistNews({ db, campus, reading: { now } }: Imp
     where outcome in ('added', 'changed') and (status = 'offered' or (was).status <> 'enrolled')
   `.execute(db);
 
-  const messages = rows.flatMap(({ universityId, course, statusBefore, positionBefore, ...row }): AddressedMessage[] => {
-    const after = { ...row, offerExpiresAt: row.offerExpiresAt?.toISOString() ?? null };
-    const news = waitlistNews(statusBefore && { status: statusBefore, position: positionBefore }, after, now);
-    if (!news) return [];
-    const path = news === 'enrolled' ? '/schedule' : '/waitlists';
-    return [{ universityId, key: randomUUID(), path, flag: 'waitlistAlerts', ...wordingOf(news, course, after, campus) }];
-  });
+  const format = formatOf(campus);
+  const messages = rows.flatMap(
+    ({ universityId, course, statusBefore, positionBefore, ...row }): AddressedMessage[] => {
+      const after = { ...row, offerExpiresAt: row.offerExpiresAt?.toISOString() ?? null };
+      const news = waitlistNews(
+        statusBefore && { status: statusBefore, position: positionBefore },
+        after,
+        now,
+      );
+      if (!news) return [];
+      const path = news === 'enrolled' ? '/schedule' : '/waitlists';
+      return [
+        {
+          universityId,
+          key: randomUUID(),
+          path,
+          flag: 'waitlistAlerts',
+          ...wordingOf(news, course, after, campus.zone, format),
+        },
+      ];
+    },
+  );
   await announceEach(db, messages, now);
 }

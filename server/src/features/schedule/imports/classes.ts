@@ -11,12 +11,14 @@ export const classesImport: ImportKind = {
   area: 'registrar',
   formats: 'CSV or Excel (.xlsx)',
   columns: classColumns,
+  asks: ['dates'],
 
   async *preview(reading) {
     for (const { term, section, record, cancelled } of await readClasses(reading)) {
       if (cancelled) continue;
       const { meetings, ...course } = record;
-      for (const meeting of meetings.length > 0 ? meetings : [untimed]) yield { term, section, ...course, ...meeting };
+      for (const meeting of meetings.length > 0 ? meetings : [untimed])
+        yield { term, section, ...course, ...meeting };
     }
   },
 
@@ -27,7 +29,10 @@ export const classesImport: ImportKind = {
       select term, section, record, false as gone from sections with no data
     `.execute(importing.db);
     await copyRows(importing.client, 'incoming', sections, ({ term, section, record, cancelled }) => [
-      term, section, JSON.stringify(record), cancelled,
+      term,
+      section,
+      JSON.stringify(record),
+      cancelled,
     ]);
     return replaceByTerm(importing, {
       table: 'sections',

@@ -11,9 +11,7 @@ export const enrollmentsImport: ImportKind = {
   formats: 'CSV or Excel (.xlsx)',
   columns: enrollmentColumns,
 
-  async *preview(reading) {
-    for await (const batch of readEnrollments(reading)) yield* batch;
-  },
+  preview: readEnrollments,
 
   async store(importing) {
     await sql`
@@ -21,8 +19,15 @@ export const enrollmentsImport: ImportKind = {
       select university_id, term, section, role, status, position, offer_expires_at, false as gone
       from enrollments with no data
     `.execute(importing.db);
-    await copyBatches(importing.client, 'incoming', readEnrollments(importing.reading), (row) => [
-      row.universityId, row.term, row.section, row.role, row.status, row.position, row.offerExpiresAt, row.status === 'dropped',
+    await copyRows(importing.client, 'incoming', readEnrollments(importing.reading), (row) => [
+      row.universityId,
+      row.term,
+      row.section,
+      row.role,
+      row.status,
+      row.position,
+      row.offerExpiresAt,
+      row.status === 'dropped',
     ]);
     const changes = await replaceByTerm(importing, {
       table: 'enrollments',

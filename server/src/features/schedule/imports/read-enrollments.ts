@@ -20,7 +20,11 @@ const position: CellReader<number | null> = (cell) => {
 };
 
 export const enrollmentColumns = {
-  universityId: required(['University ID', 'Student ID', 'Person ID', 'EMPLID', 'Banner ID', 'User ID', 'ID'], textUpTo(200), 'U1234567'),
+  universityId: required(
+    ['University ID', 'Student ID', 'Person ID', 'EMPLID', 'Banner ID', 'User ID', 'ID'],
+    textUpTo(200),
+    'U1234567',
+  ),
   ...sectionColumns,
   role: optional(
     ['Role'],
@@ -41,7 +45,10 @@ export const enrollmentColumns = {
     'enrolled',
   ),
   position: optional(['Waitlist position', 'Position', 'Wait position'], position),
-  offerExpiresAt: optional(['Offer deadline', 'Offer expires', 'Deadline', 'Notification expires'], dateAndTime),
+  offerExpiresAt: optional(
+    ['Offer deadline', 'Offer expires', 'Deadline', 'Notification expires'],
+    dateAndTime,
+  ),
 };
 
 export interface Enrollment extends SectionKey, Omit<Standing, 'status'> {
@@ -50,7 +57,7 @@ export interface Enrollment extends SectionKey, Omit<Standing, 'status'> {
   status: Standing['status'] | 'dropped';
 }
 
-export async function* readEnrollments(reading: Reading): AsyncIterable<Enrollment[]> {
+export async function* readEnrollments(reading: Reading): AsyncIterable<Enrollment> {
   let zone: Zone | undefined;
   function deadlineOf({ date, time, offset }: DateAndTime): string {
     if (offset) return isoInstant(Date.parse(`${date}T${time}${offset}`));
@@ -60,17 +67,19 @@ export async function* readEnrollments(reading: Reading): AsyncIterable<Enrollme
 
   const batches = readTableBatches(reading, {
     columns: enrollmentColumns,
-    keyOf: ({ universityId, term, section }) => universityId && term && section && `${universityId}:${term}:${section}`,
+    keyOf: ({ universityId, term, section }) =>
+      universityId && term && section && `${universityId}:${term}:${section}`,
   });
   for await (const batch of batches) {
-    yield batch.map(({ row }) => ({
-      universityId: row.universityId,
-      term: row.term,
-      section: row.section,
-      role: row.role ?? 'student',
-      status: row.status ?? (row.offerExpiresAt ? 'offered' : row.position ? 'waitlisted' : 'enrolled'),
-      position: row.position,
-      offerExpiresAt: row.offerExpiresAt && deadlineOf(row.offerExpiresAt),
-    }));
+    for (const { row } of batch)
+      yield {
+        universityId: row.universityId,
+        term: row.term,
+        section: row.section,
+        role: row.role ?? 'student',
+        status: row.status ?? (row.offerExpiresAt ? 'offered' : row.position ? 'waitlisted' : 'enrolled'),
+        position: row.position,
+        offerExpiresAt: row.offerExpiresAt && deadlineOf(row.offerExpiresAt),
+      };
   }
 }

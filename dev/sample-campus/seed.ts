@@ -2,6 +2,7 @@ import type { Context } from '@campus/server/context';
 import { seedAid } from './aid/seed';
 import { seedAnnouncements } from './announcements/seed';
 import { seedAthletics } from './athletics/seed';
+import { seedBilling } from './billing/seed';
 import { seedBuildings } from './buildings/seed';
 import { seedCourses } from './courses/seed';
 import { seedDirectory } from './directory/seed';
@@ -21,6 +22,7 @@ const seeds = [
   seedEvents,
   seedAthletics,
   seedCourses,
+  seedBilling,
   seedDirectory,
   seedResources,
   seedAnnouncements,

@@ -1,3 +1,5 @@
+import type { BillingSource } from '@campus/core/features/billing/contract';
+import type { CourseSource } from '@campus/core/features/courses/contract';
 import type { Flags } from '@campus/core/flags';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Campus } from './campus-folder';
@@ -8,7 +10,6 @@ import type { Feature } from './feature';
 import type { Clock } from './services/clock';
 import type { IdentityProvider } from './services/identity';
 import type { Mailer } from './services/mailer';
-import type { BillingSource, CourseSource } from './services/sources';
 import type { Settings } from './settings';
 
 /** A campus and its data: all that an import or a command needs. */

@@ -1,5 +1,12 @@
-import { test as base } from 'vitest';
-import { startCampus, type TestCampus } from './campus';
+import { onTestFinished, test as base } from 'vitest';
+import { type CampusOptions, startCampus, type TestCampus } from './campus';
+
+/** A campus with options of its own, which lasts until the test ends. */
+export async function campusWith(options: CampusOptions) {
+  const campus = await startCampus(options);
+  onTestFinished(() => campus.close());
+  return campus;
+}
 
 /** A test that is given a running campus of its own. */
 export const test = base.extend<{ campus: TestCampus }>({

@@ -1,10 +1,6 @@
-import type { Instant } from '@campus/core/campus-time';
+import type { Clock } from '@campus/core/clock';
 
-export interface Clock {
-  now: () => Instant;
-  /** A signal that aborts once that many milliseconds have passed. */
-  timeout: (milliseconds: number) => AbortSignal;
-}
+export type { Clock };
 
 export const systemClock: Clock = {
   now: () => Date.now(),

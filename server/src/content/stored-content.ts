@@ -1,11 +1,19 @@
 import type { ContentType } from '@campus/core/content/content-type';
+import type { RawBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import type { Editor } from '../http/gate';
 import type { ContentName } from './content-table';
 
 /** A content type as a feature hands it to the console's endpoints. */
 export interface StoredContent {
   type: ContentType<ContentName>;
-  /** Runs inside the transaction of each change that an editor makes to a record. */
+  /** Runs inside the transaction of each change that an editor makes to a record. An `ApiError` refuses it. */
   afterChange?: (context: Context, transaction: Db, id: string) => Promise<void>;
+  /** The key that an import would give the record, so that one made by hand is not doubled by a later file. */
+  keyOf?(fields: object): string;
+  /** The rows that an editor may see and change, where each record belongs to an area of its own. */
+  reach?: (editor: Editor) => RawBuilder<unknown>;
+  /** Migrations make its records. Editors change them, but neither add nor delete any. */
+  fixed?: boolean;
 }

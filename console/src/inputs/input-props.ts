@@ -1,0 +1,5 @@
+export interface InputProps {
+  source: string;
+  label: string;
+  helperText?: string;
+}

@@ -1,0 +1,24 @@
+import type { Status, Values } from '@campus/core/content/entry';
+import { fieldLabel, fieldText } from '@campus/core/content/field-text';
+import { shapeOf } from '@campus/core/content/fill-blanks';
+import type { Selection } from '@campus/core/features/editing/contract';
+import { sql } from 'kysely';
+import { writeCsv } from '../../imports/table/write-csv';
+import type { Editing } from './editing';
+import { conditionOf, orderOf, statusAt } from './selection';
+
+export async function exportEntries(editing: Editing, selection: Selection): Promise<string> {
+  const { db, table, content, context, now } = editing;
+  const names = Object.keys(shapeOf(content.type.fields));
+  const { rows } = await sql<{ fields: Values; status: Status }>`
+    select fields, ${statusAt(now)} as status from ${table}
+    where ${conditionOf(editing, selection)} order by ${orderOf(editing, selection)}
+  `.execute(db);
+  // As text, a negative number would be escaped like a formula.
+  const cellOf = (value: unknown): string | number =>
+    typeof value === 'number' ? value : fieldText(value, context.campus.zone);
+  return writeCsv([
+    [...names.map(fieldLabel), 'Publishing'],
+    ...rows.map(({ fields, status }) => [...names.map((name) => cellOf(fields[name])), status]),
+  ]);
+}

@@ -1,0 +1,66 @@
+import type { Instant } from '../../campus-time';
+import { metresBetween, type Position } from '../../geo';
+import type { Game } from '../athletics/contract';
+
+export const WORST_ACCURACY_M = 100;
+/** How long the position of a check-in is kept. */
+export const COORDINATE_DAYS = 30;
+
+export const refusalMessages = {
+  duplicate: 'Already checked in',
+  not_offered: 'This game has no check-in.',
+  not_open: "Check-in hasn't opened yet.",
+  closed: 'Check-in has closed.',
+  inaccurate: "Your location isn't accurate enough yet. Turn on Wi-Fi or move nearer a door, then try again.",
+  too_far: 'You are not at the venue. Try again when you get there.',
+} as const;
+export type Refusal = keyof typeof refusalMessages;
+
+export interface Fix extends Position {
+  /** In metres. */
+  accuracy: number;
+}
+
+/** Where and when a game can be checked in at, and what for. */
+export interface CheckInOffer {
+  venue: Position;
+  radiusM: number;
+  opensAt: Instant;
+  closesAt: Instant;
+  points: number;
+}
+
+export function offerOf(game: Game): CheckInOffer | undefined {
+  const { venueLat: lat, venueLng: lng, venueRadiusM: radiusM, pointsAwarded: points } = game;
+  if (lat === null || lng === null || radiusM === null || points === null) return undefined;
+  if (!game.checkInOpensAt || !game.checkInClosesAt) return undefined;
+  const [opensAt, closesAt] = [Date.parse(game.checkInOpensAt), Date.parse(game.checkInClosesAt)];
+  return { venue: { lat, lng }, radiusM, opensAt, closesAt, points };
+}
+
+/** Both ends of the window are inside it. */
+export function windowRefusal(offer: CheckInOffer, now: Instant): 'not_open' | 'closed' | undefined {
+  if (now < offer.opensAt) return 'not_open';
+  return now > offer.closesAt ? 'closed' : undefined;
+}
+
+export function isOpenForCheckIn(game: Game, now: Instant): boolean {
+  const offer = offerOf(game);
+  return !!offer && !windowRefusal(offer, now);
+}
+
+function positionRefusal(offer: CheckInOffer, fix: Fix): 'inaccurate' | 'too_far' | undefined {
+  // A rough fix says nothing about where someone is. iOS marks a fix that it doesn't trust as negative.
+  if (fix.accuracy < 0 || fix.accuracy > WORST_ACCURACY_M) return 'inaccurate';
+  return metresBetween(offer.venue, fix) > offer.radiusM ? 'too_far' : undefined;
+}
+
+/** Why a student can't check in from there at that time, if there is a reason. The database settles duplicates. */
+export function checkInRefusal(offer: CheckInOffer, fix: Fix, now: Instant): Refusal | undefined {
+  return windowRefusal(offer, now) ?? positionRefusal(offer, fix);
+}
+
+export const totalPoints = (checkIns: readonly { points: number }[]): number =>
+  checkIns.reduce((sum, { points }) => sum + points, 0);
+
+export const pointsText = (points: number): string => `${points} ${points === 1 ? 'point' : 'points'}`;

@@ -1,0 +1,84 @@
+import { DAY, type Instant, isoInstant } from '@campus/core/campus-time';
+import type { Game } from '@campus/core/features/athletics/contract';
+import { checkInWindow } from '@campus/core/features/athletics/game-time';
+import { sql } from 'kysely';
+import { type ContentRecord, liveRecord, liveRecords } from '../../content/content-table';
+import type { Db } from '../../db/database';
+import { loadPlaceMatcher } from '../buildings/match-place';
+import { endsAt, startsAt } from '../events/tables';
+import { type Venue, venueMatcher } from './match-venue';
+
+const MOST_TO_COME = 600;
+const MOST_PLAYED = 150;
+
+/** What a game is made from. */
+export const gameTables = ['games', 'venues', 'buildings'] as const;
+
+type StoredGame = ContentRecord<'games'>;
+type CheckInFields = Pick<Game, keyof Game & (`venue${string}` | `checkIn${string}` | 'pointsAwarded')>;
+
+const noCheckIn: CheckInFields = {
+  venueLat: null,
+  venueLng: null,
+  venueRadiusM: null,
+  checkInOpensAt: null,
+  checkInClosesAt: null,
+  pointsAwarded: null,
+};
+
+function checkInFields(game: StoredGame, venue: Venue | undefined): CheckInFields {
+  if (!venue || game.allDay || game.cancelled) return noCheckIn;
+  return {
+    ...checkInWindow(game),
+    venueLat: venue.lat,
+    venueLng: venue.lng,
+    venueRadiusM: venue.radiusM,
+    pointsAwarded: game.pointsAwarded ?? venue.points,
+  };
+}
+
+/** Venues and buildings are matched when games are read, so files load in any order and an alias applies at once. */
+export async function withVenues<T extends StoredGame>(
+  db: Db,
+  games: readonly T[],
+  now: Instant,
+): Promise<(T & Game)[]> {
+  const matchVenue = venueMatcher(await liveRecords(db, 'venues', now));
+  const matchPlace = await loadPlaceMatcher(db, now);
+  return games.map((game) => {
+    const venue = matchVenue(game);
+    const names = venue ? [venue.name, ...venue.aliases] : game.site === 'home' ? [game.locationName] : [];
+    return {
+      ...game,
+      ...checkInFields(game, venue),
+      calendar: 'athletics',
+      locationName: venue?.name ?? game.locationName,
+      buildingId: names.map(matchPlace).find(Boolean)?.buildingId ?? null,
+    };
+  });
+}
+
+/** The latest games played and the next ones to come, by start time. */
+export async function loadGames(db: Db, now: Instant): Promise<Game[]> {
+  const yesterday = isoInstant(now - DAY);
+  const played = await liveRecords(db, 'games', now, {
+    where: sql`${endsAt} < ${yesterday}`,
+    orderBy: sql`${endsAt} desc`,
+    limit: MOST_PLAYED,
+  });
+  const toCome = await liveRecords(db, 'games', now, {
+    where: sql`${endsAt} >= ${yesterday}`,
+    orderBy: startsAt,
+    limit: MOST_TO_COME,
+  });
+  return withVenues(
+    db,
+    [...played, ...toCome].sort((a, b) => a.startsAt.localeCompare(b.startsAt)),
+    now,
+  );
+}
+
+export async function loadGame(db: Db, id: string, now: Instant): Promise<Game | undefined> {
+  const stored = await liveRecord(db, 'games', now, id);
+  return stored && (await withVenues(db, [stored], now))[0];
+}

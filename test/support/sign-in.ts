@@ -11,7 +11,7 @@ import { claimSettings, identityOf } from '@campus/server/services/sign-on/claim
 import type { Page } from '@playwright/test';
 import { type SampleAccount, sampleAccounts } from '../../dev/sample-campus/accounts';
 import { applyGrants } from '../../dev/sample-campus/grants/seed';
-import { claimsOf, SAMPLE_DOMAIN, SIGN_ON_PATH } from '../../dev/stand-ins/sign-on-claims';
+import { claimsOf, SAMPLE_DOMAIN, SIGN_ON_PATH } from '../../dev/stand-ins/sign-on/claims';
 
 export type Account = keyof typeof sampleAccounts | SampleAccount;
 

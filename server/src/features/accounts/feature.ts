@@ -3,11 +3,13 @@ import { accountData, dataRoutes } from './data-routes';
 import { eraseDeadSessions } from './erase-dead-sessions';
 import { profileRoutes } from './profile-routes';
 import { sessionRoutes } from './session-routes';
+import { signInRoutes } from './sign-in-routes';
 import { createAccountTables } from './tables';
 
 export const accounts: Feature = {
   migrations: { '0100-accounts': { up: createAccountTables } },
-  routes: (context) => [sessionRoutes, profileRoutes, dataRoutes].flatMap((routes) => routes(context)),
+  routes: (context) =>
+    [signInRoutes, sessionRoutes, profileRoutes, dataRoutes].flatMap((routes) => routes(context)),
   jobs: [eraseDeadSessions],
   personalData: accountData,
 };

@@ -11,10 +11,10 @@ declare module '../../db/database' {
   interface Tables {
     grants: GrantRow;
     grantChanges: GrantRow & { position: Generated<number> };
-    /** An outside editor's latest code, and how many codes and guesses they have had since `countedFrom`. */
+    /** An outside editor's latest code, its tries, and how many codes were sent since `countedFrom`. */
     emailCodes: {
       email: string;
-      codeHash: string | null;
+      codeHash: string;
       expiresAt: Date;
       tries: number;
       sent: number;
@@ -34,7 +34,7 @@ export async function createGrantTables(db: Kysely<unknown>): Promise<void> {
     create unique index on grants (kind, login);
     create table grant_changes (like grants, position bigint generated always as identity primary key);
     create table email_codes (
-      email text primary key, code_hash text, expires_at timestamptz not null,
+      email text primary key, code_hash text not null, expires_at timestamptz not null,
       tries integer not null, sent integer not null, counted_from timestamptz not null
     )
   `.execute(db);

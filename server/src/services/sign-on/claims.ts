@@ -8,7 +8,7 @@ const list = (fallback: string): z.ZodMiniType<string[]> =>
     z.transform((text) => text.split(',').flatMap((item) => item.trim() || [])),
   );
 
-/** Each `_CLAIM` lists names to try in turn. Roles are gathered from all of theirs. */
+/** Names in a list are tried in turn, but roles are gathered from all of theirs. */
 export const claimSettings = z.object({
   SIGN_ON_ID_CLAIM: list('eduPersonUniqueId'),
   SIGN_ON_NAME_CLAIM: list('displayName,name'),
@@ -18,6 +18,8 @@ export const claimSettings = z.object({
   SIGN_ON_STAFF_VALUES: list('faculty,staff,employee'),
   SIGN_ON_ALUMNI_VALUES: list('alum,alumni'),
   SIGN_ON_DOMAINS: list(''),
+  SIGN_ON_SUBJECT_CLAIM: z.optional(z.string()),
+  SIGN_ON_DAYS: z._default(z.coerce.number('must be a number of days').check(z.gte(1), z.lte(365)), 30),
 });
 export type ClaimSettings = z.infer<typeof claimSettings>;
 

@@ -1,0 +1,109 @@
+import { directoryContent, type DirectoryFields } from '@campus/core/features/directory/content';
+import { sql } from 'kysely';
+import { contentId } from '../../content/content-table';
+import { contentImport, type SourceRecord } from '../../imports/content-import';
+import {
+  EXAMPLES_SHOWN,
+  type ImportChanges,
+  type Importing,
+  type ImportKind,
+} from '../../imports/import-kind';
+import { ImportRefused, type Reading } from '../../imports/reading';
+import { missingColumns, readTable, readTableBatches } from '../../imports/table/read-table';
+import { columns, type DirectoryRow, entryKey, kindOf, nameOf } from './columns';
+
+const description = {
+  name: 'directory',
+  area: 'directory',
+  formats: 'CSV or Excel (.xlsx)',
+  asks: ['staffOnly'],
+  columns,
+} satisfies Partial<ImportKind>;
+
+/** The keys of those whom guests must not find. It takes a pass of its own, since a person may have two rows. */
+async function findWithheld(reading: Reading): Promise<Set<string>> {
+  const withheld = new Set<string>();
+  const counts = { private: 0, student: 0, other: 0 };
+  let hasAffiliations = false;
+
+  function consider(row: Partial<DirectoryRow>): undefined {
+    const isStaff = row.affiliation === 'employee' || (!row.affiliation && reading.staffOnly);
+    // An affiliation that can't be read makes a bad row, which leaves its entry as it was.
+    const unproven = !isStaff && row.affiliation !== undefined && kindOf(row) === 'person';
+    const reason =
+      row.private || row.ferpa ? 'private' : row.affiliation === 'student' ? 'student' : unproven && 'other';
+    if (!reason) return;
+    if (reason === 'other' && !hasAffiliations) {
+      throw new ImportRefused(
+        `${reading.file.name} has no affiliation column, so students can't be kept out of a directory that anyone can read. ` +
+          'Add the column, or declare that the file holds only staff (--staff-only).',
+      );
+    }
+    counts[reason] += 1;
+    withheld.add(entryKey(row));
+  }
+
+  function checkFields(found: ReadonlySet<string>, headers: string[]): void {
+    if (!found.has('name') && !found.has('lastName')) throw missingColumns(reading, ['name'], headers);
+    hasAffiliations = found.has('affiliation');
+  }
+
+  const quietly = { ...reading, report: () => undefined };
+  for await (const batch of readTableBatches(quietly, { columns, checkFields, keyOf: consider }))
+    for (const { row } of batch) consider(row);
+  if (withheld.size > 0) {
+    const cause = `Rows left out for privacy: ${counts.private} marked private, ${counts.student} of students, ${counts.other} of people not affiliated as faculty or staff.`;
+    reading.report({ advisory: true, cause });
+  }
+  return withheld;
+}
+
+async function* readEntries(
+  reading: Reading,
+  withheld: Set<string>,
+): AsyncIterable<SourceRecord<DirectoryFields>> {
+  const keyOf = (row: Partial<DirectoryRow>): string | undefined =>
+    nameOf(row) &&
+    [row.firstName, row.lastName, row.email, row.department].every((cell) => cell !== undefined)
+      ? entryKey(row)
+      : undefined;
+  for await (const { line, row } of readTable(reading, { columns, keyOf })) {
+    const key = entryKey(row);
+    if (withheld.has(key)) continue;
+    const name = nameOf(row);
+    if (name)
+      yield { key, line, fields: { ...row, name, kind: kindOf(row), department: row.department ?? '' } };
+    else reading.report({ line, cause: 'It has no name.' });
+  }
+}
+
+const importWithout = (withheld: Set<string>): ImportKind =>
+  contentImport({
+    ...description,
+    type: directoryContent,
+    read: (reading) => readEntries(reading, withheld),
+  });
+
+async function store(importing: Importing): Promise<ImportChanges> {
+  const { db, reading, actor } = importing;
+  const withheld = await findWithheld(reading);
+  const changes = await importWithout(withheld).store(importing);
+  // Privacy doesn't wait for a faultless file, or for every source to agree.
+  const { rows } = await sql<{ name: string }>`
+    update directory set deleted_by = 'source', sources = '{}',
+      version = version + 1, updated_at = ${new Date(reading.now)}, updated_by = ${actor}
+    where id = any(${[...withheld].map(contentId)}) and deleted_by is null and sources <> '{}'
+    returning fields ->> 'name' as name
+  `.execute(db);
+  await sql`analyze directory`.execute(db);
+  const examples = [...changes.removed.examples, ...rows.map(({ name }) => name)].slice(0, EXAMPLES_SHOWN);
+  return { ...changes, removed: { count: changes.removed.count + rows.length, examples } };
+}
+
+export const directoryImport: ImportKind = {
+  ...description,
+  async *preview(reading) {
+    yield* importWithout(await findWithheld(reading)).preview(reading);
+  },
+  store,
+};

@@ -1,0 +1,54 @@
+import { campusFormat } from '@campus/core/campus-format';
+import { dateAt, daysBetween } from '@campus/core/campus-time';
+import type { Finding } from '@campus/core/content/finding';
+import type { Store } from '../../context';
+import { spanOf } from './service-calendar';
+
+const WARNING_DAYS = 14;
+
+const common = { group: 'Shuttle timetable', area: 'shuttles', link: '/timetable' } as const;
+
+async function runningOut({ db, campus, clock }: Store): Promise<Finding[]> {
+  const period = spanOf(await db.selectFrom('shuttleRoutes').select(['firstDate', 'lastDate']).execute());
+  if (!period) {
+    const detail = "Upload a GTFS zip, or put its files in the campus folder's gtfs directory.";
+    return [
+      {
+        ...common,
+        key: 'timetable-missing',
+        urgent: false,
+        title: 'There is no shuttle timetable yet',
+        detail,
+      },
+    ];
+  }
+  const daysLeft = daysBetween(dateAt(campus.zone, clock.now()), period.lastDate);
+  if (daysLeft > WARNING_DAYS) return [];
+  const day = campusFormat(campus.zone, campus.profile.locale, campus.profile.currency).date(
+    period.lastDate,
+    'withYear',
+  );
+  return [
+    {
+      ...common,
+      key: `timetable-ends ${period.lastDate}`,
+      urgent: true,
+      title: `The shuttle timetable ${daysLeft < 0 ? 'ran' : 'runs'} out on ${day}`,
+      detail: 'After that day the app shows no buses. Upload the next GTFS zip.',
+    },
+  ];
+}
+
+async function folderTrouble({ db }: Store): Promise<Finding[]> {
+  const folder = await db.selectFrom('shuttleFolder').selectAll().executeTakeFirst();
+  const inForce = await db.selectFrom('shuttleImport').select('importedAt').executeTakeFirst();
+  if (!folder?.trouble || (inForce && inForce.importedAt > folder.readAt)) return [];
+  const title = 'The timetable in the campus folder has faults';
+  return [
+    { ...common, key: `timetable-folder ${folder.digest}`, urgent: true, title, detail: folder.trouble },
+  ];
+}
+
+export async function timetableFindings(store: Store): Promise<Finding[]> {
+  return [...(await runningOut(store)), ...(await folderTrouble(store))];
+}

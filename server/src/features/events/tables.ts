@@ -1,6 +1,7 @@
 import type { StoredEvent } from '@campus/core/features/events/content';
 import { type Kysely, sql } from 'kysely';
 import { type ContentTable, createContentTable } from '../../content/content-table';
+import { sortable } from '../../content/live-page';
 
 declare module '../../db/database' {
   interface Tables {
@@ -8,12 +9,11 @@ declare module '../../db/database' {
   }
 }
 
-export const startsAt = sql<string>`((fields ->> 'startsAt') collate "C")`;
-export const endsAt = sql<string>`((fields ->> 'endsAt') collate "C")`;
+export const startsAt = sortable('startsAt');
+export const endsAt = sortable('endsAt');
 
 export async function createEvents(db: Kysely<unknown>): Promise<void> {
   await createContentTable(db, 'events');
-  await sql`create index on events (${startsAt}, id); create index on events (${endsAt}, ${startsAt})`.execute(
-    db,
-  );
+  // With the end in the index, past events are passed over without reading their rows.
+  await sql`create index on events (${startsAt}, id, ${endsAt}, (fields ->> 'category'))`.execute(db);
 }

@@ -25,7 +25,8 @@ async function readUnfolded(file: ImportFile, take: (text: string, line: number)
   let firstLine = 1;
   let line = 0;
   const decode = utf8Decoder(file.name);
-  const finishLine = (): void => take(decode(Buffer.from(folded, 'latin1')).trim(), firstLine);
+  const finishLine = (): void =>
+    take(decode(Buffer.from(folded, 'latin1')).replaceAll('\0', '').trim(), firstLine);
   const input = createReadStream(file.path, 'latin1');
   try {
     for await (const text of createInterface({ input, crlfDelay: Infinity })) {

@@ -1,0 +1,15 @@
+import type { ArticleFields } from '@campus/core/features/news/content';
+import { type Kysely, sql } from 'kysely';
+import { type ContentTable, createContentTable } from '../../content/content-table';
+import { sortable } from '../../content/live-page';
+
+declare module '../../db/database' {
+  interface Tables {
+    news: ContentTable<ArticleFields>;
+  }
+}
+
+export async function createNews(db: Kysely<unknown>): Promise<void> {
+  await createContentTable(db, 'news');
+  await sql`create index on news (${sortable('publishedAt')} desc, id)`.execute(db);
+}

@@ -4,6 +4,7 @@ export { Badge } from './badge';
 export { Banner } from './banner';
 export { type Action, Button } from './button';
 export { Card, useInCard } from './card';
+export { CenteredPage } from './centered-page';
 export { Chip, ChipRow, Chips } from './chips';
 export type { Option } from './choice';
 export { ChoiceRows } from './choice-rows';

@@ -1,0 +1,48 @@
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Runtime } from './data';
+import { RuntimeProvider } from './data/runtime-provider';
+import type { Device } from './device/device';
+import { features } from './features';
+import { crashReporter } from './features/crashes/crash-reporter';
+import { runtimeOn } from './runtime';
+import { CampusGate, type CampusGateProps } from './shell/campus-gate';
+import { type Host, HostContext } from './shell/host';
+import { Navigator } from './shell/navigator';
+import { type ImageView, PictureSource } from './ui';
+
+export interface AppProps extends CampusGateProps, Pick<Host, 'map' | 'reload'> {
+  device: Device;
+  ImageView?: ImageView;
+}
+
+// With no metrics at all, nothing would be drawn until the first layout.
+const initialMetrics = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
+export function App({ device, map, ImageView, reload, ...gate }: AppProps): ReactNode {
+  const [runtime, setRuntime] = useState<Runtime>();
+  useEffect(() => void runtimeOn(device).then(setRuntime), [device]);
+  const host = useMemo(
+    () => runtime && { features, map, reload, onCrash: crashReporter(runtime) },
+    [runtime, map, reload],
+  );
+  const pictures = useMemo(() => ({ serverUrl: device.serverUrl, ImageView }), [device, ImageView]);
+  if (!runtime) return null;
+
+  return (
+    <SafeAreaProvider initialMetrics={initialMetrics}>
+      <RuntimeProvider runtime={runtime}>
+        <HostContext value={host}>
+          <PictureSource value={pictures}>
+            <CampusGate {...gate}>
+              <Navigator />
+            </CampusGate>
+          </PictureSource>
+        </HostContext>
+      </RuntimeProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { createRoot } from 'react-dom/client';
+import { webMap } from './map-view';
+import './page.css';
+import { webDevice } from './web-device';
+
+/** What a browser hands to the App. */
+export const webHost = { device: webDevice, map: webMap, reload: () => location.reload() };
+
+export function mount(app: ReactNode): void {
+  createRoot(document.getElementById('root') as HTMLElement).render(app);
+}

@@ -1,0 +1,9 @@
+import type { AppFeature } from '../../shell/feature';
+
+declare module '../../shell/feature' {
+  interface Screens {
+    Billing: NoParams;
+  }
+}
+
+export const billing: AppFeature = {};

@@ -1,0 +1,71 @@
+import { memo, type ReactNode, useLayoutEffect, useState } from 'react';
+import { useDevice } from '../../data';
+import { useLazy, useOpenPath } from '../../shell';
+import type { SearchProvider, UseSearch } from '../../shell/feature';
+import { Button, Card, Divider, Row } from '../../ui';
+
+export const SHORTEST_QUERY = 2;
+const SHOWN_AT_FIRST = 3;
+const MOST_HITS = 20;
+
+/** The count is undefined while a provider is still looking. */
+export type OnCount = (title: string, count: number | undefined) => void;
+
+interface ResultsProps {
+  provider: SearchProvider;
+  query: string;
+  onCount: OnCount;
+}
+
+function Hits({
+  provider: { title, icon },
+  query,
+  onCount,
+  useSearch,
+}: ResultsProps & { useSearch: UseSearch }): ReactNode {
+  const hits = useSearch(query)?.slice(0, MOST_HITS);
+  const openPath = useOpenPath();
+  const { links } = useDevice();
+  const [expandedFor, setExpandedFor] = useState<string>();
+  const count = hits?.length;
+  useLayoutEffect(() => onCount(title, count), [onCount, title, count]);
+  if (!hits?.length) return null;
+
+  const shown = expandedFor === query ? hits : hits.slice(0, SHOWN_AT_FIRST);
+  const more = `Show ${hits.length - shown.length} more`;
+  return (
+    <Card title={title} icon={icon}>
+      {shown.map((hit) => (
+        <Row
+          key={hit.id}
+          title={hit.title}
+          detail={hit.detail}
+          lines={2}
+          external={'url' in hit}
+          onPress={() => ('url' in hit ? links.openPage(hit.url) : openPath(hit.path))}
+        />
+      ))}
+      {shown.length < hits.length && (
+        <>
+          <Divider />
+          <Button
+            kind="plain"
+            small
+            label={more}
+            spokenLabel={`${more} in ${title}`}
+            onPress={() => setExpandedFor(query)}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const findNothing: UseSearch = () => [];
+
+export const ProviderResults = memo(function ProviderResults(props: ResultsProps): ReactNode {
+  const { data, error } = useLazy(`search ${props.provider.title}`, props.provider);
+  if (props.query.length < SHORTEST_QUERY) return null;
+  if (data) return <Hits {...props} useSearch={data.loaded} />;
+  return error && <Hits key="failed" {...props} useSearch={findNothing} />;
+});

@@ -1,0 +1,9 @@
+import type { AppFeature } from '../../shell/feature';
+
+declare module '../../shell/feature' {
+  interface Screens {
+    Waitlists: NoParams;
+  }
+}
+
+export const waitlists: AppFeature = {};

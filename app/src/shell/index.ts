@@ -1,0 +1,12 @@
+export { CrashBoundary } from './crash-boundary';
+export type { AppFeature, HomeCard, SearchHit, Screens } from './feature';
+export { NotHere } from './guarded';
+export { useFeatures, useMapView } from './host';
+export { LastUpdated } from './last-updated';
+export { Loaded } from './loaded';
+export { NotificationBanner } from './notification-banner';
+export { useNotificationStatus, useScheduledNotices } from './notifications';
+export { useRouter } from './router';
+export { useLazy } from './use-lazy';
+export { useGo, useGoBack, useOpenPath, useSetParams } from './use-navigation';
+export { useShare } from './use-share';

@@ -1,0 +1,55 @@
+import * as z from 'zod/mini';
+import type { Persona } from '../../access';
+
+/** How someone has arranged Home, by card ids. */
+export const homeLayout = z.object({ order: z.array(z.string()), shown: z.record(z.string(), z.boolean()) });
+export type HomeLayout = z.infer<typeof homeLayout>;
+
+/** Each persona's Home, in order. Any other card that the person may see can be turned on. */
+const usualCards: Record<Persona, readonly string[]> = {
+  student: [
+    'waitlist-offer',
+    'classes',
+    'check-in',
+    'shuttles',
+    'courses',
+    'billing',
+    'points',
+    'announcements',
+    'events',
+    'news',
+  ],
+  staff: ['classes', 'courses', 'shuttles', 'billing', 'announcements', 'news', 'events'],
+  guest: ['news', 'events', 'shuttles', 'athletics', 'sign-in'],
+  alumni: ['news', 'events', 'athletics', 'resources'],
+};
+
+export interface Arranged<Card> {
+  card: Card;
+  shown: boolean;
+}
+
+/** A card that the layout doesn't know, such as one whose flag has just come on, takes its usual place. */
+export function arrangeCards<Card extends { id: string }>(
+  cards: readonly Card[],
+  persona: Persona,
+  layout: HomeLayout = { order: [], shown: {} },
+): Arranged<Card>[] {
+  const usual = usualCards[persona];
+  const order = [...layout.order];
+  let place = 0;
+  for (const id of usual.filter((id) => cards.some((card) => card.id === id))) {
+    if (!order.includes(id)) order.splice(place, 0, id);
+    place = order.indexOf(id) + 1;
+  }
+  const rank = ({ id }: Card): number => (order.includes(id) ? order.indexOf(id) : order.length);
+  return [...cards]
+    .sort((a, b) => rank(a) - rank(b))
+    .map((card) => ({ card, shown: layout.shown[card.id] ?? usual.includes(card.id) }));
+}
+
+export function moveCard(order: readonly string[], id: string, by: number): string[] {
+  const moved = order.filter((other) => other !== id);
+  moved.splice(Math.max(0, order.indexOf(id) + by), 0, id);
+  return moved;
+}

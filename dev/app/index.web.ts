@@ -1,0 +1,5 @@
+import { createElement } from 'react';
+import { mount, webHost } from '../../app/src/device/web/mount';
+import { DevApp } from './dev-app';
+
+mount(createElement(DevApp, webHost));

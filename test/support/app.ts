@@ -1,0 +1,105 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { sampleAccounts } from '../../dev/sample-campus/accounts';
+import { chooseAccount } from './sign-in';
+
+type TabName = 'Home' | 'Schedule' | 'Map' | 'Shuttles' | 'More';
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const card = (page: Page, name: string | RegExp) => page.getByRole('region', { name });
+export const screenTitle = (page: Page) => page.getByRole('heading', { level: 1 });
+
+const tab = (page: Page, name: TabName) => page.getByRole('navigation').getByRole('link', { name });
+
+/** The keys and values in one of the browser's two stores. */
+export function stored(page: Page, store: 'shared' | 'personal') {
+  return page.evaluate(async (name) => {
+    const done = <T>(request: IDBRequest<T>) =>
+      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const entries = (await done(indexedDB.open(name))).transaction('entries').objectStore('entries');
+    const [keys, values] = await Promise.all([done(entries.getAllKeys()), done(entries.getAll())]);
+    return keys.map((key, index) => `${key} ${values[index]}`).join('\n');
+  }, `app-${store}`);
+}
+
+async function goOnFromHome(page: Page, path: string) {
+  await expect(tab(page, 'Home')).toBeVisible();
+  await expect.poll(() => stored(page, 'shared')).toContain('preference.persona');
+  if (path !== '/') await page.goto(`/app${path}`);
+}
+
+export async function openAsGuest(page: Page, path = '/') {
+  await page.goto('/app/');
+  await button(page, /^Guest/).click();
+  await goOnFromHome(page, path);
+}
+
+/** Signs in from the persona picker, through the sign-on page. */
+export async function openSignedIn(page: Page, account: keyof typeof sampleAccounts, path = '/') {
+  await page.goto('/app/');
+  await button(
+    page,
+    sampleAccounts[account].affiliations.includes('student') ? /^Student/ : /^Faculty/,
+  ).click();
+  await chooseAccount(page, account);
+  await goOnFromHome(page, path);
+}
+
+/** Opens a tab at its first screen. */
+export async function openTab(page: Page, name: TabName) {
+  await tab(page, name).click();
+  await expect(tab(page, name)).toHaveAttribute('aria-current', 'page');
+  await tab(page, name).click();
+  const path = await tab(page, name).getAttribute('href');
+  await expect(page).toHaveURL(({ pathname }) => pathname === path);
+}
+
+export async function refresh(page: Page) {
+  await button(page, 'Refresh').click();
+  await expect(page.locator('[aria-label="Refresh"][aria-busy="true"]')).toHaveCount(0);
+}
+
+/** After this the page can be loaded with no network. */
+export async function waitUntilInstalled(page: Page) {
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 45_000 })
+    .toBe('activated');
+}
+
+export async function expectAccessible(page: Page) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    // The app takes a frame or two to redraw in the other scheme.
+    await expect(async () => {
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+        .analyze();
+      expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+    }).toPass({ timeout: 20_000 });
+  }
+}
+
+/** At 200% text on a screen 320 wide, no text or control runs off the side, unless it scrolls that way. */
+export async function expectFitsLargeText(page: Page) {
+  const usualSize = page.viewportSize()!;
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  const cutOff = () =>
+    page.evaluate(() => {
+      const scrollsSideways = (element: Element | null): boolean =>
+        !!element &&
+        (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+      return [...document.querySelectorAll('[dir], [tabindex="0"], input')]
+        .filter((element) => {
+          const { left, right } = element.getBoundingClientRect();
+          const onPage =
+            element.checkVisibility({ visibilityProperty: true }) && !element.closest('.maplibregl-map');
+          return onPage && (left < -1 || right > innerWidth + 1) && !scrollsSideways(element);
+        })
+        .map((element) => element.ariaLabel ?? element.textContent);
+    });
+  await expect.poll(cutOff).toEqual([]);
+  await page.evaluate(() => (document.documentElement.style.fontSize = ''));
+  await page.setViewportSize(usualSize);
+}

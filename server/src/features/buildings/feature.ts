@@ -5,11 +5,13 @@ import { sql } from 'kysely';
 import { liveRecords } from '../../content/content-table';
 import type { Feature } from '../../feature';
 import { heldRoute } from '../../http/held-route';
+import { buildingImport } from './import-buildings';
 import { migrations } from './tables';
 
 export const buildings: Feature = {
   migrations,
   content: [{ type: buildingContent }],
+  importKinds: [buildingImport],
   routes: (context) => [
     heldRoute(context, listBuildings, ['buildings'], async (_input, now) => {
       // Yesterday's closure still cancels hours that would have run past midnight.

@@ -1,0 +1,53 @@
+import { buildingContent, type BuildingFields } from '@campus/core/features/buildings/content';
+import { metresBetween, type Position } from '@campus/core/geo';
+import { contentImport, type SourceRecord } from '../../imports/content-import';
+import type { ImportKind } from '../../imports/import-kind';
+import { ImportRefused, type Reading } from '../../imports/reading';
+import { isOsmFile } from '../map/read-osm';
+import { buildingColumns, readBuildingTable } from './read-building-table';
+import { readOsmBuildings } from './read-osm-buildings';
+
+const MOST_BUILDINGS = 20_000;
+const NEAR_CAMPUS_M = 50_000;
+
+/** Where both orders are real places, only the campus's own position can tell. */
+function looksSwapped({ lat, lng }: Position, center: Position | undefined): boolean {
+  if (Math.abs(lng) > 90 || Math.abs(lat) > 180) return false;
+  const isNear = (position: Position): boolean => !!center && metresBetween(center, position) < NEAR_CAMPUS_M;
+  return Math.abs(lat) > 90 || (isNear({ lat: lng, lng: lat }) && !isNear({ lat, lng }));
+}
+
+async function* readBuildings(reading: Reading, center?: Position): AsyncIterable<SourceRecord<BuildingFields>> {
+  const { file, report } = reading;
+  const records: SourceRecord<BuildingFields>[] = [];
+  for await (const record of isOsmFile(file) ? readOsmBuildings(reading) : readBuildingTable(reading)) {
+    if (records.push(record) > MOST_BUILDINGS)
+      throw new ImportRefused(`${file.name} is over the limit of ${MOST_BUILDINGS.toLocaleString('en')} buildings.`);
+  }
+
+  const swapped = new Set(records.filter(({ fields }) => looksSwapped(fields, center)));
+  if (swapped.size > records.length / 2) {
+    throw new ImportRefused(
+      `In ${file.name}, latitude and longitude look swapped. Swap the two headers, match them the other way round ` +
+        "on the console's upload page, or add --column lat=Header --column lng=Header.",
+    );
+  }
+  for (const { key, line } of swapped) report({ key, line, column: 'lat', cause: 'Latitude and longitude look swapped.' });
+  yield* records.filter((record) => !swapped.has(record));
+}
+
+function importNear(center?: Position): ImportKind {
+  return contentImport({
+    name: 'buildings',
+    area: 'places',
+    formats: 'CSV, Excel (.xlsx) or OpenStreetMap (.osm)',
+    columns: buildingColumns,
+    type: buildingContent,
+    read: (reading) => readBuildings(reading, center),
+  });
+}
+
+export const buildingImport: ImportKind = {
+  ...importNear(),
+  store: (importing) => importNear(importing.campus.profile.center).store(importing),
+};

@@ -1,0 +1,28 @@
+import type { Command } from 'commander';
+import * as z from 'zod/mini';
+import { readCampus } from '../../campus-folder';
+import { existingFile } from '../../cli/arguments';
+import type { ImportFile } from '../../imports/reading';
+import { systemClock } from '../../services/clock';
+import { readEnvironment, storageSettings } from '../../settings';
+import { convertOsm } from './convert-osm';
+import { mapPath, writeBaseMap } from './map-file';
+
+async function makeMap(file: ImportFile): Promise<void> {
+  const { CAMPUS_DIR } = readEnvironment(z.pick(storageSettings, { CAMPUS_DIR: true }), process.env);
+  const { folder } = await readCampus(CAMPUS_DIR, systemClock.now());
+  const map = await convertOsm(file);
+  await writeBaseMap(folder, map);
+  const buildings = map.areas.filter(({ kind }) => kind === 'building').length;
+  const walkable = map.ways.filter((way) => way.walkable).length;
+  console.log(`Wrote ${mapPath(folder)}. Buildings drawn: ${buildings}. Paths and roads to walk on: ${walkable}.`);
+  console.log(`To list its named buildings in the app: npm run campus -- import buildings ${file.name}`);
+}
+
+export function addMapCommand(program: Command): void {
+  program
+    .command('map')
+    .description("turn an OpenStreetMap extract into the base map in the campus's folder")
+    .argument('<file>', 'an .osm or .osm.pbf file', existingFile)
+    .action(makeMap);
+}

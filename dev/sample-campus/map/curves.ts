@@ -1,3 +1,4 @@
+import { pairs } from '@campus/core/features/map/plane';
 import type { Point } from './ground';
 
 const STEPS_PER_BEND = 6;
@@ -26,4 +27,23 @@ export function curve(points: string): Point[] {
     };
     return [along(0), along(1)];
   });
+}
+
+export const distance = (a: Point, b: Point): number => Math.hypot(b[0] - a[0], b[1] - a[1]);
+
+export const between = (a: Point, b: Point, share: number): Point => [
+  a[0] + (b[0] - a[0]) * share,
+  a[1] + (b[1] - a[1]) * share,
+];
+
+/** Evenly spaced spots on a line, each with the line's direction there. */
+export function along(points: Point[], spacing: number): { center: Point; turn: number }[] {
+  const spots = [];
+  let next = spacing / 2;
+  for (const [a, b] of pairs(points)) {
+    const turn = (Math.atan2(b[1] - a[1], b[0] - a[0]) * 180) / Math.PI;
+    for (; next < distance(a, b); next += spacing) spots.push({ center: between(a, b, next / distance(a, b)), turn });
+    next -= distance(a, b);
+  }
+  return spots;
 }

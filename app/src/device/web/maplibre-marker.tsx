@@ -20,12 +20,9 @@ export function MapLibreMarker({ map, order, position, content, anchorY, action 
   const { lat, lng } = position;
 
   useEffect(() => {
-    // Left without a role and a name, the wrapper would be announced as one more button, "Map marker".
-    element.setAttribute('role', 'none');
     const anchor = anchorY === undefined ? 'center' : 'top';
     const marker = new Marker({ element, anchor, offset: [0, -(anchorY ?? 0)] });
     marker.setLngLat([lng, lat]).addTo(map);
-    element.removeAttribute('aria-label');
     element.style.setProperty('pointer-events', 'none');
     return () => void marker.remove();
   }, [map, element, lat, lng, anchorY]);

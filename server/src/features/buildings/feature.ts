@@ -6,11 +6,12 @@ import { liveRecords } from '../../content/content-table';
 import type { Feature } from '../../feature';
 import { heldRoute } from '../../http/held-route';
 import { buildingImport } from './import-buildings';
+import { buildingKey } from './read-building-table';
 import { migrations } from './tables';
 
 export const buildings: Feature = {
   migrations,
-  content: [{ type: buildingContent }],
+  content: [{ type: buildingContent, keyOf: buildingKey }],
   importKinds: [buildingImport],
   routes: (context) => [
     heldRoute(context, listBuildings, ['buildings'], async (_input, now) => {

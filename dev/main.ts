@@ -9,6 +9,10 @@ import { serveLivePages } from './live-pages';
 import { databaseUrl, ensureDatabase } from './postgres';
 import { seedSampleCampus } from './sample-campus/seed';
 import { createSampleServer, sampleCampusFolder } from './sample-server';
+import { printingMailer } from './stand-ins/mailer';
+
+// Often enough that a game is always open for check-in.
+const RESEED_INTERVAL_MS = 30 * 60_000;
 
 async function start(): Promise<void> {
   const DATABASE_URL = process.env.DATABASE_URL || databaseUrl('campus_dev');
@@ -27,13 +31,17 @@ async function start(): Promise<void> {
   });
   await migrate(database, features);
 
-  const { http, context } = await createSampleServer({ ...database, settings, clock: systemClock });
+  const { http, context } = await createSampleServer(
+    { ...database, settings, clock: systemClock, mailer: printingMailer },
+    process.env.SIGN_ON === 'saml' ? 'saml' : 'oidc',
+  );
   serveLivePages(http);
   await seedSampleCampus(context);
   await http.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
     throw new SetupError(`${error.message}\nChoose another port, such as: PORT=3001 npm run dev`);
   });
   await runJobs(context);
+  setInterval(() => void seedSampleCampus(context).catch(console.error), RESEED_INTERVAL_MS);
 
   console.log(`
 ${context.campus.profile.name} is running. The sign-in page offers the sample accounts.

@@ -33,7 +33,7 @@ const phoneApp = z.strictObject({
   ),
 });
 
-const campusFile = z.strictObject({
+export const campusFile = z.strictObject({
   ...campusProfile.shape,
   locale: z.string().check(z.refine(isLocale, 'Use a language tag such as en-US')),
   timeZone: z.string().check(z.refine(isZoneName, 'Use an IANA name such as America/New_York')),

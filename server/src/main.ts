@@ -5,9 +5,13 @@ import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { features } from './features';
 import { serveBuiltPages } from './http/built-pages';
+import { createMetricsServer } from './http/metrics';
 import { runJobs } from './jobs/jobs';
 import { createServer } from './server';
 import { systemClock as clock } from './services/clock';
+import { identityFromSettings } from './services/identity';
+import { billingFromSettings, coursesFromSettings } from './services/load-adapters';
+import { mailerFromSettings } from './services/mailer';
 import { readEnvironment, serverSettings, SetupError } from './settings';
 
 async function start(): Promise<void> {
@@ -21,11 +25,17 @@ async function start(): Promise<void> {
     settings,
     campus,
     clock,
-    identity: null,
-    courses: null,
-    billing: null,
-    mailer: null,
+    identity: await identityFromSettings(settings, process.env),
+    courses: await coursesFromSettings(process.env, { campus, clock }),
+    billing: await billingFromSettings(process.env, { campus, clock }),
+    mailer: mailerFromSettings(process.env),
   });
+  if (settings.METRICS_PORT) {
+    await createMetricsServer(http, database.pool).listen({
+      host: settings.METRICS_HOST,
+      port: settings.METRICS_PORT,
+    });
+  }
   await serveBuiltPages(http, join(import.meta.dirname, '../..'));
   await http.listen({ host: settings.HOST, port: settings.PORT });
   const jobs = await runJobs(context);

@@ -10,6 +10,7 @@ import { readEnvironment, serverSettings } from '@campus/server/settings';
 import { addRecord } from '../../dev/add-record';
 import { type Contents, type ImportOptions, importText } from '../../dev/import-text';
 import { createSampleServer, projectRoot, sampleCampusFolder } from '../../dev/sample-server';
+import type { SignOnProtocol } from '../../dev/stand-ins/sign-on';
 import { controlledClock } from './clock';
 import { createDatabase } from './databases';
 import { freePort } from './free-port';
@@ -26,10 +27,17 @@ export interface CampusOptions {
   services?: Partial<Services>;
   /** Also serves the built app and console. */
   pages?: boolean;
+  signOn?: SignOnProtocol;
 }
 
 /** Starts the real server on loopback, with an empty database of its own and a controlled clock. */
-export async function startCampus({ now = MONDAY_MORNING, env, services, pages }: CampusOptions = {}) {
+export async function startCampus({
+  now = MONDAY_MORNING,
+  env,
+  services,
+  pages,
+  signOn,
+}: CampusOptions = {}) {
   const port = await freePort();
   const url = `http://localhost:${port}`;
   const settings = readEnvironment(serverSettings, {
@@ -42,7 +50,7 @@ export async function startCampus({ now = MONDAY_MORNING, env, services, pages }
   });
   const database = openDatabase(settings.DATABASE_URL);
   const clock = controlledClock(now);
-  const server = await createSampleServer({ ...database, settings, clock, ...services });
+  const server = await createSampleServer({ ...database, settings, clock, ...services }, signOn);
   const { http, context } = server;
   if (pages) await serveBuiltPages(http, projectRoot);
   await http.listen({ host: '127.0.0.1', port });

@@ -1,15 +1,10 @@
 import type { Instant, IsoDate } from '@campus/core/campus-time';
+import type { SessionHost, SignInBrowser, Store } from '@campus/core/features/accounts/session-host';
 import type { Position } from '@campus/core/geo';
 
+export type { SignInBrowser, Store };
 export type Unsubscribe = () => void;
 export type Permission = 'granted' | 'denied' | 'unasked';
-
-/** Any call may reject, as when the disk is full. */
-export interface Store {
-  get: (key: string) => Promise<string | null>;
-  set: (key: string, value: string) => Promise<void>;
-  remove: (key: string) => Promise<void>;
-}
 
 export interface ListableStore extends Store {
   keys: () => Promise<string[]>;
@@ -23,17 +18,6 @@ export interface DeviceStorage {
   personal: ListableStore;
   /** Small secrets. On phones this is the secure store; in a browser it lasts as long as the tab. */
   secrets: Store;
-}
-
-export interface SignInBrowser {
-  /** Where the server sends the browser back to, with a one-time code. */
-  returnUrl: string;
-  /** A browser leaves the refresh token in an HttpOnly cookie, and a phone keeps it in `secrets`. */
-  refreshTokenIn: 'cookie' | 'secrets';
-  /** Resolves with the return link, or null if the user cancels. A browser leaves the page instead. */
-  open: (url: string) => Promise<string | null>;
-  /** The return link that the app was started by, if any. */
-  takeLaunchReturn: () => Promise<string | null>;
 }
 
 export type LocationResult =
@@ -111,20 +95,12 @@ export interface Connectivity {
 }
 
 /** All that the app asks of a phone or a browser. The entry file hands one in. */
-export interface Device {
+export interface Device extends SessionHost {
   platform: 'ios' | 'android' | 'web';
   /** Whose store page to offer for another app. A browser goes by the system that it runs on. */
   appStore: 'apple' | 'google';
   appVersion: string;
-  /** The server's origin, with no slash at the end. */
-  serverUrl: string;
-  now: () => Instant;
-  /** Random text of 43 URL-safe characters. */
-  randomToken: () => string;
-  /** The SHA-256 of the text, in base64url. */
-  sha256: (text: string) => Promise<string>;
   storage: DeviceStorage;
-  signIn: SignInBrowser;
   location: DeviceLocation;
   notifications: DeviceNotifications;
   links: DeviceLinks;

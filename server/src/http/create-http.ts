@@ -23,6 +23,7 @@ export async function createHttp(settings: Settings): Promise<FastifyInstance> {
       serializers: { err: ({ name, message, stack = '' }) => ({ type: name, message, stack }) },
     },
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUST_PROXY,
     bodyLimit: BODY_LIMIT_BYTES,
     routerOptions: { maxParamLength: 600 },
     frameworkErrors: sendError,

@@ -1,3 +1,4 @@
+import type { CampusFormat } from '../../campus-format';
 import type { Game } from './contract';
 
 const joiners = { home: 'vs ', neutral: 'vs ', away: 'at ', meet: '' };
@@ -21,4 +22,9 @@ export interface Score {
 export function scoreOf(result: string): Score {
   const [, letter, figures = ''] = /^([WLT])(?:,? +(.*))?$/.exec(result) ?? [];
   return letter ? { outcome: outcomes[letter as keyof typeof outcomes], figures } : { figures: result };
+}
+
+/** A feed gives only a date until the start time is announced, so `allDay` means "to be announced". */
+export function formatStartTime(game: Pick<Game, 'allDay' | 'startsAt'>, format: CampusFormat): string {
+  return game.allDay ? 'Time TBA' : format.time(Date.parse(game.startsAt));
 }

@@ -12,7 +12,7 @@ export const screenTitle = (page: Page) => page.getByRole('heading', { level: 1 
 const tab = (page: Page, name: TabName) => page.getByRole('navigation').getByRole('link', { name });
 
 /** The keys and values in one of the browser's two stores. */
-export function stored(page: Page, store: 'shared' | 'personal') {
+export function readStore(page: Page, store: 'shared' | 'personal') {
   return page.evaluate(async (name) => {
     const done = <T>(request: IDBRequest<T>) =>
       new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
@@ -22,16 +22,16 @@ export function stored(page: Page, store: 'shared' | 'personal') {
   }, `app-${store}`);
 }
 
-async function goOnFromHome(page: Page, path: string) {
+async function navigateFromHome(page: Page, path: string) {
   await expect(tab(page, 'Home')).toBeVisible();
-  await expect.poll(() => stored(page, 'shared')).toContain('preference.persona');
+  await expect.poll(() => readStore(page, 'shared')).toContain('preference.persona');
   if (path !== '/') await page.goto(`/app${path}`);
 }
 
 export async function openAsGuest(page: Page, path = '/') {
   await page.goto('/app/');
   await button(page, /^Guest/).click();
-  await goOnFromHome(page, path);
+  await navigateFromHome(page, path);
 }
 
 /** Signs in from the persona picker, through the sign-on page. */
@@ -42,7 +42,7 @@ export async function openSignedIn(page: Page, account: keyof typeof sampleAccou
     sampleAccounts[account].affiliations.includes('student') ? /^Student/ : /^Faculty/,
   ).click();
   await chooseAccount(page, account);
-  await goOnFromHome(page, path);
+  await navigateFromHome(page, path);
 }
 
 /** Opens a tab at its first screen. */

@@ -30,7 +30,7 @@ export async function fetchCopy<E extends Endpoint>(
   let unchanged = false;
   const call = createClient(async (path, request) => {
     const headers = { ...request.headers, ...(knownEtag && { 'if-none-match': knownEtag }) };
-    const response = await session.sendPublic(path, { ...request, headers }, endpoint);
+    const response = await fetch(device.serverUrl + path, { ...request, headers });
     unchanged = response.status === NOT_MODIFIED;
     if (response.ok) etag = response.headers.get('etag') ?? undefined;
     return response;

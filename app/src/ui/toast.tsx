@@ -60,7 +60,9 @@ const config: ToastConfig = {
 
 export function Toasts(): ReactNode {
   // Below the bar, so that Back stays in reach.
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + TOUCH_TARGET + space.md} />;
+  return (
+    <Toast type="message" config={config} topOffset={useSafeAreaInsets().top + TOUCH_TARGET + space.md} />
+  );
 }
 
 const styles = StyleSheet.create({

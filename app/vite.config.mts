@@ -34,6 +34,7 @@ export default defineConfig({
     chunkSizeWarningLimit: 1200,
     rolldownOptions: {
       moduleTypes,
+      checks: { bundlerTimings: false },
       // One file for all that the first screen needs compresses better than many.
       output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
     },

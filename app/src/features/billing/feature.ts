@@ -1,4 +1,8 @@
+import { getBilling } from '@campus/core/features/billing/contract';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { Guard } from '../../data';
 import type { AppFeature } from '../../shell/feature';
+import { BillingCard } from './billing-card';
 
 declare module '../../shell/feature' {
   interface Screens {
@@ -6,4 +10,18 @@ declare module '../../shell/feature' {
   }
 }
 
-export const billing: AppFeature = {};
+const guard = { access: getBilling.access, offer: 'billing' } satisfies Guard;
+
+export const billing: AppFeature = {
+  screens: {
+    Billing: {
+      ...guard,
+      path: 'billing',
+      title: 'Billing',
+      load: async () => (await import('./billing-screen')).BillingScreen,
+    },
+  },
+  cards: [{ ...guard, id: 'billing', title: 'Billing', Card: BillingCard }],
+  menu: [{ screen: 'Billing', icon: Wallet, group: 'mine' }],
+  offline: [{ ...getBilling, ...guard }],
+};

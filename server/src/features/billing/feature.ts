@@ -1,5 +1,5 @@
 import { billingAccount, getBilling } from '@campus/core/features/billing/contract';
-import { latestTransactions } from '@campus/core/features/billing/rules';
+import { getLatestTransactions } from '@campus/core/features/billing/rules';
 import * as z from 'zod/mini';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
@@ -11,7 +11,7 @@ export const billing: Feature = {
     if (!source) return [];
     const accountOf = upstream(context, 'billing system', async (person, signal) => {
       const account = z.nullable(billingAccount).parse(await source.accountOf(person, signal));
-      return account && { ...account, transactions: latestTransactions(account.transactions) };
+      return account && { ...account, transactions: getLatestTransactions(account.transactions) };
     });
     return [route(getBilling, async ({ viewer }) => ({ account: await accountOf(viewer) }))];
   },

@@ -1,5 +1,5 @@
 import { course, getCourses } from '@campus/core/features/courses/contract';
-import { soonestDueFirst } from '@campus/core/features/courses/rules';
+import { sortByDueDate } from '@campus/core/features/courses/rules';
 import * as z from 'zod/mini';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
@@ -10,7 +10,7 @@ export const courses: Feature = {
     const source = context.courses;
     if (!source) return [];
     const coursesOf = upstream(context, 'learning system', async (person, signal) =>
-      soonestDueFirst(z.array(course).parse(await source.coursesOf(person, signal))),
+      sortByDueDate(z.array(course).parse(await source.coursesOf(person, signal))),
     );
     return [route(getCourses, async ({ viewer }) => ({ items: await coursesOf(viewer) }))];
   },

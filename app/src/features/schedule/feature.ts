@@ -1,9 +1,23 @@
+import { getMySchedule } from '@campus/core/features/schedule/contract';
 import type { AppFeature } from '../../shell/feature';
+import { ClassesCard } from './classes-card';
 
 declare module '../../shell/feature' {
   interface Screens {
-    Schedule: NoParams;
+    Schedule: { date?: string };
   }
 }
 
-export const schedule: AppFeature = {};
+export const schedule: AppFeature = {
+  screens: {
+    Schedule: {
+      path: 'schedule',
+      title: 'Schedule',
+      access: 'member',
+      load: async () => (await import('./schedule-screen')).ScheduleScreen,
+    },
+  },
+  cards: [{ id: 'classes', title: 'Classes', access: 'member', Card: ClassesCard }],
+  offline: [getMySchedule],
+  keptUntilSignOut: [getMySchedule],
+};

@@ -7,7 +7,7 @@ import {
   minutesOf,
   type Zone,
 } from '../../campus-time';
-import { entryOn } from '../schedule/class-days';
+import { findCalendarEntry } from '../schedule/class-days';
 import type { ClassChange, ClassSlot, Schedule } from '../schedule/contract';
 import type { Move } from './contract';
 
@@ -33,21 +33,22 @@ export function isOver({ date, endTime }: ClassSlot, now: Instant, zone: Zone): 
   return instantOf(zone, date, endTime) <= now;
 }
 
-export interface MoveFault {
+export interface MoveError {
   field: keyof Move;
   message: string;
 }
 
-export function faultOfMove(
+export function validateMove(
   schedule: Schedule,
   usual: ClassSlot,
   { date, startTime }: Move,
   now: Instant,
   zone: Zone,
-): MoveFault | null {
+): MoveError | null {
   if (Math.abs(daysBetween(usual.date, date)) > FURTHEST_MOVE_DAYS)
     return { field: 'date', message: `Choose a day within ${FURTHEST_MOVE_DAYS} days of the usual one.` };
-  const dayOff = entryOn(schedule, 'closure', date) ?? entryOn(schedule, 'no-classes', date);
+  const dayOff =
+    findCalendarEntry(schedule, 'closure', date) ?? findCalendarEntry(schedule, 'no-classes', date);
   if (dayOff) return { field: 'date', message: `There are no classes that day: ${dayOff.name}.` };
   if (endMinutes(usual, startTime) >= MINUTES_IN_A_DAY)
     return { field: 'startTime', message: 'The class must end before midnight.' };

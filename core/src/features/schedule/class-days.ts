@@ -40,18 +40,27 @@ export interface ClassDay {
 // Where entries overlap, the first kind wins.
 const exceptionKinds: CalendarKind[] = ['no-classes', 'closure', 'swap'];
 
-export function entryOn({ calendar }: Schedule, kind: CalendarKind, date: IsoDate): AcademicDate | undefined {
+export function findCalendarEntry(
+  { calendar }: Schedule,
+  kind: CalendarKind,
+  date: IsoDate,
+): AcademicDate | undefined {
   return calendar.find((entry) => entry.kind === kind && entry.startDate <= date && date <= entry.endDate);
 }
 
-export const takesPlace = ({ status }: ClassSession): boolean => status === 'as-usual' || status === 'moved';
+export const isActiveSession = ({ status }: ClassSession): boolean =>
+  status === 'as-usual' || status === 'moved';
 
 export type PlannedMeeting = Pick<ClassSession, 'id' | 'course' | 'usual' | 'change'>;
 
 /** A course's meetings as the timetable has them on a date, each with any change to it. */
-export function plannedOn(schedule: Schedule, course: ScheduledCourse, date: IsoDate): PlannedMeeting[] {
-  if (entryOn(schedule, 'no-classes', date)) return [];
-  const timetableDay = entryOn(schedule, 'swap', date)?.followsWeekday ?? weekdayOf(date);
+export function listPlannedMeetings(
+  schedule: Schedule,
+  course: ScheduledCourse,
+  date: IsoDate,
+): PlannedMeeting[] {
+  if (findCalendarEntry(schedule, 'no-classes', date)) return [];
+  const timetableDay = findCalendarEntry(schedule, 'swap', date)?.followsWeekday ?? weekdayOf(date);
   return course.meetings
     .filter(
       ({ weekday, startDate, endDate }) => weekday === timetableDay && startDate <= date && date <= endDate,
@@ -66,27 +75,31 @@ export function plannedOn(schedule: Schedule, course: ScheduledCourse, date: Iso
     }));
 }
 
-function statusOn(date: IsoDate, change: ClassChange | undefined, closed: boolean): ClassSession['status'] {
+function getSessionStatus(
+  date: IsoDate,
+  change: ClassChange | undefined,
+  closed: boolean,
+): ClassSession['status'] {
   if (change?.movedTo && change.movedTo.date !== date) return 'moved-away';
   if (closed || change?.movedTo === null) return 'cancelled';
   return change ? 'moved' : 'as-usual';
 }
 
-export function classDay(schedule: Schedule, date: IsoDate, zone: Zone): ClassDay {
-  const closure = entryOn(schedule, 'closure', date);
-  const movedHere = (course: ScheduledCourse): PlannedMeeting[] =>
+export function getClassDay(schedule: Schedule, date: IsoDate, zone: Zone): ClassDay {
+  const closure = findCalendarEntry(schedule, 'closure', date);
+  const listIncomingMoves = (course: ScheduledCourse): PlannedMeeting[] =>
     course.changes
       .filter((change) => change.date !== date && change.movedTo?.date === date)
       .flatMap((change) =>
-        plannedOn(schedule, course, change.date).filter((planned) => planned.change === change),
+        listPlannedMeetings(schedule, course, change.date).filter((planned) => planned.change === change),
       );
 
   const sessions = schedule.courses
-    .flatMap((course) => [...plannedOn(schedule, course, date), ...movedHere(course)])
+    .flatMap((course) => [...listPlannedMeetings(schedule, course, date), ...listIncomingMoves(course)])
     .map((planned): ClassSession => {
       const { change, usual } = planned;
       const slot = change?.movedTo?.date === date ? change.movedTo : usual;
-      const status = statusOn(date, change, closure !== undefined);
+      const status = getSessionStatus(date, change, closure !== undefined);
       return {
         ...planned,
         ...slot,
@@ -98,22 +111,29 @@ export function classDay(schedule: Schedule, date: IsoDate, zone: Zone): ClassDa
     })
     .sort((a, b) => a.startsAt - b.startsAt || a.endsAt - b.endsAt);
 
-  const exception = exceptionKinds.map((kind) => entryOn(schedule, kind, date)).find(Boolean);
+  const exception = exceptionKinds.map((kind) => findCalendarEntry(schedule, kind, date)).find(Boolean);
   return { date, exception, sessions };
 }
 
 /** Both dates are included. */
-export function datesBetween(from: IsoDate, to: IsoDate): IsoDate[] {
+export function listDates(from: IsoDate, to: IsoDate): IsoDate[] {
   return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => addDays(from, days));
 }
 
-export function classDays(schedule: Schedule, from: IsoDate, to: IsoDate, zone: Zone): ClassDay[] {
-  return datesBetween(from, to).map((date) => classDay(schedule, date, zone));
+export function listClassDays(schedule: Schedule, from: IsoDate, to: IsoDate, zone: Zone): ClassDay[] {
+  return listDates(from, to).map((date) => getClassDay(schedule, date, zone));
 }
 
-/** Online and to-be-announced classes that run on some day between two dates. */
-export function untimedCourses({ courses }: Schedule, from: IsoDate, to: IsoDate): ScheduledCourse[] {
+export function hasRemainingClasses({ courses }: Schedule, today: IsoDate): boolean {
+  return courses.some(
+    ({ endDate, changes }) =>
+      endDate >= today || changes.some(({ movedTo }) => movedTo && movedTo.date >= today),
+  );
+}
+
+/** The online and to-be-announced classes that are running on a date. */
+export function listUntimedCourses({ courses }: Schedule, date: IsoDate): ScheduledCourse[] {
   return courses.filter(
-    ({ meetings, startDate, endDate }) => meetings.length === 0 && startDate <= to && from <= endDate,
+    ({ meetings, startDate, endDate }) => meetings.length === 0 && startDate <= date && date <= endDate,
   );
 }

@@ -1,37 +1,48 @@
 import { type Instant, MINUTE } from '../../campus-time';
-import { type ClassDay, type ClassSession, takesPlace } from './class-days';
+import { type ClassDay, type ClassSession, isActiveSession } from './class-days';
 
-/** From the building's door to a seat. */
-const MINUTES_TO_SETTLE = 2;
-/** A reminder's lead where the walk is unknown, as for a day's first class. */
-export const USUAL_LEAD_MINUTES = 15;
+/** Time from the building's entrance to the room. */
+const ARRIVAL_BUFFER_MINUTES = 2;
 
-/** The class that one walks from: the day's last to be over when this one starts. */
-export function classBefore({ sessions }: ClassDay, session: ClassSession): ClassSession | undefined {
+/** Returns the walking time between two buildings, or undefined if it is unknown. */
+export type GetWalkMinutes = (fromBuildingId: string, toBuildingId: string) => number | undefined;
+
+export interface WalkPlan {
+  walkMinutes: number;
+  leaveAt: Instant;
+  /** The gap after the previous session if it is shorter than `walkMinutes`, otherwise null. */
+  shortGapMinutes: number | null;
+}
+
+/** Returns the last active session of the day that ends at or before the start of `session`. */
+export function findPreviousSession({ sessions }: ClassDay, session: ClassSession): ClassSession | undefined {
   return sessions
-    .filter((other) => takesPlace(other) && other.endsAt <= session.startsAt)
+    .filter((other) => isActiveSession(other) && other.endsAt <= session.startsAt)
     .sort((a, b) => a.endsAt - b.endsAt)
     .at(-1);
 }
 
-export interface Journey {
-  walkMinutes: number;
-  leaveAt: Instant;
-  /** The minutes between the two classes, where they are too few for the walk. */
-  shortGap: number | null;
-}
-
-/** No one is told to walk out of a class: the time to leave is never before the earlier one ends. */
-export function journeyTo(session: ClassSession, walkMinutes: number, before?: ClassSession): Journey {
-  const free = before?.endsAt ?? -Infinity;
-  const gap = (session.startsAt - free) / MINUTE;
+/** `leaveAt` is never earlier than the end of `previous`. */
+export function planWalk(session: ClassSession, walkMinutes: number, previous?: ClassSession): WalkPlan {
+  const latestDeparture = session.startsAt - (walkMinutes + ARRIVAL_BUFFER_MINUTES) * MINUTE;
+  if (!previous) return { walkMinutes, leaveAt: latestDeparture, shortGapMinutes: null };
+  const gapMinutes = (session.startsAt - previous.endsAt) / MINUTE;
   return {
     walkMinutes,
-    leaveAt: Math.max(free, session.startsAt - (walkMinutes + MINUTES_TO_SETTLE) * MINUTE),
-    shortGap: walkMinutes > gap ? gap : null,
+    leaveAt: Math.max(previous.endsAt, latestDeparture),
+    shortGapMinutes: walkMinutes > gapMinutes ? gapMinutes : null,
   };
 }
 
-export function remindAt(session: ClassSession, journey: Journey | undefined): Instant {
-  return journey?.leaveAt ?? session.startsAt - USUAL_LEAD_MINUTES * MINUTE;
+/** Returns undefined if there is no previous session, it is in the same building, or the walk is unknown. */
+export function planWalkFromPreviousSession(
+  day: ClassDay,
+  session: ClassSession,
+  getWalkMinutes: GetWalkMinutes,
+): WalkPlan | undefined {
+  const previous = findPreviousSession(day, session);
+  if (!previous?.buildingId || !session.buildingId || previous.buildingId === session.buildingId)
+    return undefined;
+  const walkMinutes = getWalkMinutes(previous.buildingId, session.buildingId);
+  return walkMinutes === undefined ? undefined : planWalk(session, walkMinutes, previous);
 }

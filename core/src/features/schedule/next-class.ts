@@ -1,34 +1,70 @@
-import { addDays, dateAt, type Instant, MINUTE, type Zone } from '../../campus-time';
-import { type ClassDay, classDay, classDays, type ClassSession, takesPlace } from './class-days';
+import { addDays, dateAt, type Instant, type IsoDate, MINUTE, mondayOf, type Zone } from '../../campus-time';
+import {
+  type ClassDay,
+  type ClassSession,
+  getClassDay,
+  hasRemainingClasses,
+  isActiveSession,
+  listClassDays,
+} from './class-days';
 import type { Schedule } from './contract';
 
-/** Long enough to reach over a summer. */
-const DAYS_SEARCHED = 150;
-const LATE_ARRIVAL = 15 * MINUTE;
-const DAYS_OF_NOTICE = 7;
+/** Spans a summer break. */
+const SEARCH_DAYS = 150;
+const LATE_ARRIVAL_MS = 15 * MINUTE;
+const CHANGE_LOOKAHEAD_DAYS = 6;
+const MAX_OTHER_SESSIONS = 3;
 
 export interface NextClass {
   session: ClassSession;
   day: ClassDay;
 }
 
-/** The class to head for. One that has begun stays while someone may be running late, or if it is the day's last. */
-export function nextClass(schedule: Schedule, now: Instant, zone: Zone): NextClass | undefined {
+/** A session in progress stays the next class for `LATE_ARRIVAL_MS`, or until it ends if it is the day's last. */
+export function findNextClass(schedule: Schedule, now: Instant, zone: Zone): NextClass | undefined {
   const today = dateAt(zone, now);
-  for (let days = 0; days <= DAYS_SEARCHED; days += 1) {
-    const day = classDay(schedule, addDays(today, days), zone);
-    const left = day.sessions.filter((session) => takesPlace(session) && session.endsAt > now);
-    const session = left.find(({ startsAt }) => startsAt + LATE_ARRIVAL > now) ?? left.at(-1);
+  if (!hasRemainingClasses(schedule, today)) return undefined;
+  for (let offset = 0; offset <= SEARCH_DAYS; offset += 1) {
+    const day = getClassDay(schedule, addDays(today, offset), zone);
+    const remaining = day.sessions.filter((session) => isActiveSession(session) && session.endsAt > now);
+    const session = remaining.find(({ startsAt }) => startsAt + LATE_ARRIVAL_MS > now) ?? remaining.at(-1);
     if (session) return { session, day };
   }
   return undefined;
 }
 
-/** The coming week's cancelled and moved meetings, each once. */
-export function comingChanges(schedule: Schedule, now: Instant, zone: Zone): ClassSession[] {
+/** The date that the Schedule screen opens on: today, or the next class's date if the rest of the week is empty. */
+export function getInitialDate(schedule: Schedule, now: Instant, zone: Zone): IsoDate {
   const today = dateAt(zone, now);
-  return classDays(schedule, today, addDays(today, DAYS_OF_NOTICE), zone)
-    .flatMap(({ sessions }) => sessions)
-    .filter(({ status, endsAt }) => status !== 'as-usual' && endsAt > now)
-    .filter((session, index, all) => all.findIndex(({ id }) => id === session.id) === index);
+  const restOfWeek = listClassDays(schedule, today, addDays(mondayOf(today), 6), zone);
+  if (restOfWeek.some(({ sessions }) => sessions.length > 0) || restOfWeek[0]?.exception) return today;
+  return findNextClass(schedule, now, zone)?.day.date ?? today;
+}
+
+export interface ClassSummary {
+  next: NextClass | undefined;
+  /** In order of start. The coming week's changed sessions take priority over the rest of the next class's day. */
+  otherSessions: ClassSession[];
+  /** A closure in the coming week; otherwise today or the next class's day, if it has a calendar exception. */
+  exceptionDay: ClassDay | undefined;
+}
+
+/** Selects the content of the Home card. */
+export function summarizeClasses(schedule: Schedule, now: Instant, zone: Zone): ClassSummary {
+  const today = dateAt(zone, now);
+  const next = findNextClass(schedule, now, zone);
+  const week = listClassDays(schedule, today, addDays(today, CHANGE_LOOKAHEAD_DAYS), zone);
+  const changed = week.flatMap(({ sessions }) => sessions).filter(({ change }) => change);
+  const sameDay = next?.day.sessions ?? [];
+  const otherSessions = [...changed, ...sameDay]
+    .filter(({ id, endsAt }) => endsAt > now && id !== next?.session.id)
+    .filter((session, index, all) => all.findIndex(({ id }) => id === session.id) === index)
+    .slice(0, MAX_OTHER_SESSIONS)
+    .sort((a, b) => a.startsAt - b.startsAt);
+  const closureDay = week.find(({ exception }) => exception?.kind === 'closure');
+  return {
+    next,
+    otherSessions,
+    exceptionDay: closureDay ?? [week[0], next?.day].find((day) => day?.exception),
+  };
 }

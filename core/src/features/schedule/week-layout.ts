@@ -7,7 +7,7 @@ const USUAL_FIRST_HOUR = 9;
 const USUAL_LAST_HOUR = 17;
 
 /** The whole hours that a grid must span to hold every class. */
-export function hourRange(classes: readonly Hours[]): { firstHour: number; lastHour: number } {
+export function getHourRange(classes: readonly Hours[]): { firstHour: number; lastHour: number } {
   return {
     firstHour: Math.min(
       USUAL_FIRST_HOUR,
@@ -25,7 +25,7 @@ export interface Block<T> {
 }
 
 /** Sets a day's overlapping classes side by side, in as few columns as hold them. They must be in order of start. */
-export function inColumns<T extends Hours>(sessions: readonly T[]): Block<T>[] {
+export function assignColumns<T extends Hours>(sessions: readonly T[]): Block<T>[] {
   const blocks: Block<T>[] = [];
   let cluster: Block<T>[] = [];
   for (const session of sessions) {

@@ -2,13 +2,14 @@ import type { CampusFormat } from '../../campus-format';
 import { addDays, type Instant, MINUTE, mondayOf } from '../../campus-time';
 import type { ClassSession } from './class-days';
 import type { AcademicDate, ClassPlace, ClassSlot } from './contract';
+import type { WalkPlan } from './leave-by';
 
 export function describePlace({ buildingName, room }: ClassPlace): string {
   return [buildingName, room].filter(Boolean).join(' ') || 'Room to be announced';
 }
 
 /** As the registrar writes it, such as "ENG 204". */
-export function shortPlace({ buildingCode, buildingName, room }: ClassPlace): string {
+export function formatRoomCode({ buildingCode, buildingName, room }: ClassPlace): string {
   return [buildingCode || buildingName, room].filter(Boolean).join(' ');
 }
 
@@ -47,10 +48,30 @@ export function describeException(
 }
 
 /** Such as "in 12 min" or "in 2 h 5 min". */
-export function countdown(to: Instant, now: Instant): string {
+export function formatCountdown(to: Instant, now: Instant): string {
   const total = Math.ceil((to - now) / MINUTE);
   if (total <= 0) return 'now';
   const hours = Math.floor(total / 60);
   const minutes = total % 60;
   return ['in', hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+}
+
+export function describeWalk({ walkMinutes, shortGapMinutes }: WalkPlan): string {
+  const walk = `${walkMinutes} min walk`;
+  if (shortGapMinutes === null) return walk;
+  return shortGapMinutes === 0 ? `${walk}, no break` : `${walk}, only a ${shortGapMinutes} min break`;
+}
+
+/** The accessibility label: every fact about `session`, including those that its view has no room for. */
+export function getSessionLabel(session: ClassSession, format: CampusFormat): string {
+  const { course, date, startTime, endTime, note } = session;
+  const parts = [
+    course.code,
+    course.title,
+    `${format.date(date, 'weekday')} ${format.clockTime(startTime)} to ${format.clockTime(endTime)}`,
+    describePlace(session),
+    describeStatus(session, format),
+    note,
+  ];
+  return parts.filter(Boolean).join(', ');
 }

@@ -1,5 +1,5 @@
 import { addDays, type Instant } from '@campus/core/campus-time';
-import { type ClassSession, classDay, datesBetween } from '@campus/core/features/schedule/class-days';
+import { type ClassSession, getClassDay, listDates } from '@campus/core/features/schedule/class-days';
 import type { Schedule } from '@campus/core/features/schedule/contract';
 import { describeException, describePlace, describeStatus } from '@campus/core/features/schedule/wording';
 import ical, { type ICalEventData, ICalEventStatus, ICalEventTransparency } from 'ical-generator';
@@ -23,14 +23,14 @@ export function writeCalendar(schedule: Schedule, campus: Campus, host: string, 
   const dates = [
     ...new Set(
       schedule.courses.flatMap(({ startDate, endDate, changes }) => [
-        ...datesBetween(startDate, endDate),
+        ...listDates(startDate, endDate),
         ...changes.flatMap(({ movedTo }) => movedTo?.date ?? []),
       ]),
     ),
   ].sort();
 
   const meetings = dates
-    .flatMap((date) => classDay(schedule, date, campus.zone).sessions)
+    .flatMap((date) => getClassDay(schedule, date, campus.zone).sessions)
     .filter(({ status }) => status !== 'moved-away')
     .map((session): ICalEventData => ({
       ...identity(session.id),

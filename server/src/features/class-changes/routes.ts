@@ -1,6 +1,6 @@
 import { ApiError } from '@campus/core/api/errors';
 import { changeClass, undoClassChange } from '@campus/core/features/class-changes/contract';
-import { endAfterMove, faultOfMove, isOver } from '@campus/core/features/class-changes/rules';
+import { endAfterMove, validateMove, isOver } from '@campus/core/features/class-changes/rules';
 import { describeDifference } from '@campus/core/features/schedule/wording';
 import { sql } from 'kysely';
 import { formatOf } from '../schedule/format-of';
@@ -16,8 +16,9 @@ export function classChangeRoutes(context: Context): Route[] {
     route(changeClass, async ({ viewer, input: { note, moveTo, ...key } }) => {
       const { schedule, ...meeting } = await findOwnMeeting(context, viewer, key);
       const { course, usual } = meeting;
-      const fault = moveTo && faultOfMove(schedule, usual, moveTo, clock.now(), campus.zone);
-      if (fault) throw new ApiError('refused', fault.message, { [fault.field]: fault.message });
+      const moveError = moveTo && validateMove(schedule, usual, moveTo, clock.now(), campus.zone);
+      if (moveError)
+        throw new ApiError('refused', moveError.message, { [moveError.field]: moveError.message });
       const movedTo = moveTo && { ...moveTo, endTime: endAfterMove(usual, moveTo.startTime) };
       const slot = movedTo && slotOf(movedTo, (await timetableOf(context)).placeOf);
       if (slot && !describeDifference(slot, usual, formatOf(campus)))

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { dateAt, daysBetween, type Instant, type IsoDate } from '@campus/core/campus-time';
-import { datesBetween } from '@campus/core/features/schedule/class-days';
+import { listDates } from '@campus/core/features/schedule/class-days';
 import { sql } from 'kysely';
 import type { Campus } from '../../campus-folder';
 import { formatOf } from './format-of';
@@ -46,7 +46,7 @@ export async function announceClosures(db: Db, campus: Campus, now: Instant): Pr
   }
 
   for (const { name, startDate, endDate } of closures) {
-    const dates = datesBetween(startDate > today ? startDate : today, endDate ?? startDate);
+    const dates = listDates(startDate > today ? startDate : today, endDate ?? startDate);
     const fresh = dates.filter((date) => !announced.has(date));
     for (const date of dates) {
       announced.add(date);

@@ -12,7 +12,10 @@ export interface OpenSummary {
 }
 
 export function describeOpenState({ open, change, closure }: OpenState, format: CampusFormat): OpenSummary {
-  if (!change) return open ? { status: 'Open', detail: '24 hours' } : { status: 'Closed', detail: closure?.reason ?? '' };
+  if (!change)
+    return open
+      ? { status: 'Open', detail: '24 hours' }
+      : { status: 'Closed', detail: closure?.reason ?? '' };
   const { date, time, daysAway, minutesAway } = change;
   const needsDay = open ? minutesAway >= SAME_NIGHT_MINUTES : daysAway > 0;
   const day = daysAway === 1 ? 'tomorrow' : format.date(date, daysAway < 7 ? 'shortWeekday' : 'monthDay');
@@ -26,7 +29,11 @@ export function describeOpenState({ open, change, closure }: OpenState, format: 
 }
 
 /** One line for each opening of a weekday. */
-export function describeDay(weeklyHours: readonly OpeningPeriod[], day: number, format: CampusFormat): string[] {
+export function describeDay(
+  weeklyHours: readonly OpeningPeriod[],
+  day: number,
+  format: CampusFormat,
+): string[] {
   const lines = weeklyHours
     .filter(({ weekday }) => weekday === day)
     .sort((a, b) => (a.opens < b.opens ? -1 : 1))
@@ -44,6 +51,6 @@ export function describeClosure({ from, to, reason }: Closure, format: CampusFor
 }
 
 /** The free text, unless it is only the weekly hours as they were imported, which an editor may since have changed. */
-export function hoursNote({ hours, weeklyHours }: Building): string {
+export function getHoursNote({ hours, weeklyHours }: Building): string {
   return weeklyHours.length > 0 && parseHours(hours) ? '' : hours;
 }

@@ -1,4 +1,4 @@
-import type { BuildingKind } from './contract';
+import type { Building, BuildingKind } from './contract';
 
 export const kindNames: Record<BuildingKind, string> = {
   dining: 'Dining',
@@ -9,3 +9,8 @@ export const kindNames: Record<BuildingKind, string> = {
   athletics: 'Athletics',
   housing: 'Housing',
 };
+
+/** Returns the subtitle of a building, such as "LIB · Library · Study". */
+export function describeBuilding({ code, kinds }: Pick<Building, 'code' | 'kinds'>): string {
+  return [code, ...kinds.map((kind) => kindNames[kind])].filter(Boolean).join(' · ');
+}

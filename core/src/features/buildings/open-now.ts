@@ -32,14 +32,14 @@ interface Day {
   start: number;
 }
 
-const closureOn = ({ closures }: Hours, date: IsoDate): Closure | undefined =>
+export const findClosure = ({ closures }: Hours, date: IsoDate): Closure | undefined =>
   closures.find(({ from, to }) => from <= date && date <= to);
 
 /** The stretches in which it is open, in order. Hours past midnight belong to the day on which they start. */
 function openStretches(hours: Hours, days: Day[]): { from: number; to: number }[] {
   const periods = days.flatMap(({ date, weekday, start }) =>
     hours.weeklyHours
-      .filter((period) => period.weekday === weekday && !closureOn(hours, date))
+      .filter((period) => period.weekday === weekday && !findClosure(hours, date))
       .map(({ opens, closes }) => ({
         from: start + minutesOf(opens),
         to: start + minutesOf(closes) + (closes <= opens ? DAY_MINUTES : 0),
@@ -64,7 +64,7 @@ export function openStateAt(zone: Zone, now: Instant): (hours: Hours) => OpenSta
   });
 
   return (hours) => {
-    const closure = closureOn(hours, today);
+    const closure = findClosure(hours, today);
     if (hours.weeklyHours.length === 0) return closure && { open: false, closure };
     const next = openStretches(hours, days).find(({ to }) => to > minute);
     if (!next) return { open: false, closure };

@@ -3,54 +3,86 @@ import type { Building } from './contract';
 
 export interface BuildingMatch {
   building: Building;
-  /** The nickname or department that matched, where the building's own name and code did not. */
-  because?: string;
+  /** The alias or department that matched, if it matched better than the name and the code. */
+  matchedText?: string;
 }
+
+type Field = 'code' | 'name' | 'other';
+type MatchType = 'exact' | 'prefix' | 'words' | 'substring';
 
 interface Term {
-  /** With a space in front, so that the start of any word can be looked for. */
+  field: Field;
   text: string;
-  because?: string;
+  /** Starts with a space, so that `includes(' ' + word)` matches the start of any word. */
+  normalized: string;
 }
 
-/** Lower is better. */
-function closeness({ text }: Term, query: string, words: string[]): number {
-  if (text === ` ${query}`) return 0;
-  if (text.startsWith(` ${query}`)) return 1;
-  if (words.every((word) => text.includes(` ${word}`))) return 2;
-  return query.length > 1 && text.includes(query) ? 5 : Infinity;
+type SearchIndex = { building: Building; terms: Term[] }[];
+
+/** A lower rank sorts first. */
+const ranks: Record<Field, Record<MatchType, number>> = {
+  code: { exact: 0, prefix: 3, words: 4, substring: 7 },
+  name: { exact: 1, prefix: 3, words: 4, substring: 7 },
+  other: { exact: 2, prefix: 5, words: 6, substring: 8 },
+};
+
+const ROOM_SUFFIX = /( [a-z]?)?\d+[a-z]?$/;
+
+const indexCache = new WeakMap<readonly Building[], SearchIndex>();
+
+const createTerm = (field: Field, text: string): Term => ({
+  field,
+  text,
+  normalized: ` ${searchText(text)}`,
+});
+
+function listTerms({ code, name, aliases, departments }: Building): Term[] {
+  return [
+    createTerm('code', code),
+    createTerm('name', name),
+    createTerm('name', `${name} ${code}`),
+    ...[...aliases, ...departments].map((text) => createTerm('other', text)),
+  ];
 }
 
-function termsOf({ code, name, aliases, departments }: Building): Term[] {
-  const term = (text: string, because?: string): Term => ({ text: ` ${searchText(text)}`, because });
-  return [term(code), term(name), term(`${name} ${code}`), ...[...aliases, ...departments].map((text) => term(text, text))];
+function getIndex(buildings: readonly Building[]): SearchIndex {
+  const index =
+    indexCache.get(buildings) ?? buildings.map((building) => ({ building, terms: listTerms(building) }));
+  indexCache.set(buildings, index);
+  return index;
 }
 
-/** Searches by code, name, nickname or department, best match first. An exact code always leads. */
-export function buildingSearch(buildings: readonly Building[]): (typed: string) => BuildingMatch[] {
-  let index: { building: Building; terms: Term[] }[] | undefined;
+function searchIndex(index: SearchIndex, query: string): BuildingMatch[] {
+  const prefix = ` ${query}`;
+  const wordPrefixes = query.split(' ').map((word) => ` ${word}`);
 
-  function search(query: string): BuildingMatch[] {
-    const words = query.split(' ');
-    index ??= buildings.map((building) => ({ building, terms: termsOf(building) }));
-    const ranked = index.flatMap(({ building, terms }) => {
-      let best: BuildingMatch & { rank: number } = { building, rank: Infinity };
-      for (const [position, term] of terms.entries()) {
-        const distance = closeness(term, query, words);
-        const rank = distance === 0 ? Math.sign(position) / 2 : distance + (term.because ? 1.5 : 0);
-        if (rank < best.rank) best = { building, rank, because: term.because };
-      }
-      return best.rank < Infinity ? best : [];
-    });
-    return ranked.sort((a, b) => a.rank - b.rank).map(({ building, because }) => ({ building, because }));
+  function rankTerm({ field, normalized }: Term): number {
+    if (normalized === prefix) return ranks[field].exact;
+    if (normalized.startsWith(prefix)) return ranks[field].prefix;
+    if (wordPrefixes.every((word) => normalized.includes(word))) return ranks[field].words;
+    return query.length > 1 && normalized.includes(query) ? ranks[field].substring : Infinity;
   }
 
-  return (typed) => {
-    const query = searchText(typed);
-    if (!query) return buildings.map((building) => ({ building }));
-    const found = search(query);
-    // People paste "SCI 220" from their timetable.
-    const withoutRoom = query.replace(/( [a-z]?)?\d+[a-z]?$/, '');
-    return found.length === 0 && withoutRoom ? search(withoutRoom) : found;
-  };
+  const results: { match: BuildingMatch; rank: number }[] = [];
+  for (const { building, terms } of index) {
+    const termRanks = terms.map(rankTerm);
+    const rank = Math.min(...termRanks);
+    if (rank === Infinity) continue;
+    const term = terms[termRanks.indexOf(rank)];
+    results.push({ rank, match: { building, matchedText: term?.field === 'other' ? term.text : undefined } });
+  }
+  return results.sort((a, b) => a.rank - b.rank).map(({ match }) => match);
+}
+
+/** Searches by code, name, alias or department, best match first. A blank `input` matches every building. */
+export function searchBuildings(buildings: readonly Building[], input: string): BuildingMatch[] {
+  if (!input.trim()) return buildings.map((building) => ({ building }));
+  const query = searchText(input);
+  if (!query) return [];
+  const index = getIndex(buildings);
+  const matches = searchIndex(index, query);
+  // A location copied from a timetable ends in a room number: "SCI 220".
+  const queryWithoutRoom = query.replace(ROOM_SUFFIX, '');
+  const hasRoom = queryWithoutRoom !== '' && queryWithoutRoom !== query;
+  return matches.length === 0 && hasRoom ? searchIndex(index, queryWithoutRoom) : matches;
 }

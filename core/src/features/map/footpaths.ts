@@ -41,7 +41,7 @@ function withoutScraps({ graph, segments }: Footpaths): Segment[] {
 }
 
 /** Ways join where they share a point, so a bridge doesn't join what it crosses. */
-export function buildFootpaths({ ways }: BaseMap): Footpaths {
+function buildFootpaths({ ways }: BaseMap): Footpaths {
   const graph: Footpaths['graph'] = createGraph();
   const junctions = new Map<string, Junction>();
   function junctionAt(point: number[]): Junction {
@@ -57,4 +57,13 @@ export function buildFootpaths({ ways }: BaseMap): Footpaths {
     .flatMap((way) => pairs(unpackLine(way.line).map(junctionAt)).map((ends) => ({ way, ends })));
   for (const { way, ends } of segments) graph.addLink(ends[0].id, ends[1].id, way);
   return { graph, segments: withoutScraps({ graph, segments }) };
+}
+
+const footpathCache = new WeakMap<BaseMap, Footpaths>();
+
+/** Builds the graph once for each `map`. */
+export function getFootpaths(map: BaseMap): Footpaths {
+  const footpaths = footpathCache.get(map) ?? buildFootpaths(map);
+  footpathCache.set(map, footpaths);
+  return footpaths;
 }

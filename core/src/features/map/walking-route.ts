@@ -1,8 +1,8 @@
 import type { NodeId } from 'ngraph.graph';
 import pathfinding from 'ngraph.path';
 import { metresBetween, type Position } from '../../geo';
-import type { Way, WayKind } from './contract';
-import type { Footpaths, Segment } from './footpaths';
+import type { BaseMap, Way, WayKind } from './contract';
+import { getFootpaths, type Segment } from './footpaths';
 import { closestOnSegment, pairs } from './plane';
 
 export interface Walk {
@@ -49,15 +49,18 @@ function waysOnto(segments: Segment[], place: Position): { segment: Segment; at:
     return { segment, at, metres };
   });
   const nearest = tried.reduce((least, { metres }) => Math.min(least, metres), Infinity);
-  return nearest > FARTHEST_FROM_PATH_M ? [] : tried.filter(({ metres }) => metres <= nearest + OTHER_DOORS_M);
+  return nearest > FARTHEST_FROM_PATH_M
+    ? []
+    : tried.filter(({ metres }) => metres <= nearest + OTHER_DOORS_M);
 }
 
 export function findRoute(
-  { graph, segments }: Footpaths,
+  map: BaseMap,
   from: Position,
   to: Position,
   { avoidSteps = false }: RouteOptions = {},
 ): WalkingRoute | NoRoute {
+  const { graph, segments } = getFootpaths(map);
   const [starts, ends] = [waysOnto(segments, from), waysOnto(segments, to)];
   if (starts.length === 0 || ends.length === 0) return 'off-map';
 
@@ -106,8 +109,13 @@ export function findRoute(
 }
 
 /** How long a walk takes. Where the map has no route, a short one is estimated from the straight line. */
-export function timeWalk(footpaths: Footpaths, from: Position, to: Position, options?: RouteOptions): Walk | undefined {
-  const route = findRoute(footpaths, from, to, options);
+export function estimateWalk(
+  map: BaseMap,
+  from: Position,
+  to: Position,
+  options?: RouteOptions,
+): Walk | undefined {
+  const route = findRoute(map, from, to, options);
   if (typeof route === 'object') return { metres: route.metres, minutes: route.minutes };
   const straight = metresBetween(from, to);
   return straight <= LONGEST_ESTIMATE_M ? walkOf(straight * USUAL_DETOUR) : undefined;

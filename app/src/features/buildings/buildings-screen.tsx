@@ -1,0 +1,68 @@
+import type { BuildingFilter } from '@campus/core/features/buildings/filter-buildings';
+import Landmark from 'lucide-react-native/icons/landmark';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { Loaded, useGo } from '../../shell';
+import { ChipRow, EmptyState, ListScreen, SearchField, Status } from '../../ui';
+import { BuildingRow } from './building-row';
+import { FilterChips } from './filter-chips';
+import { useBuildings } from './queries';
+import { describeMatchCount, useBuildingSearch } from './use-building-search';
+
+/** Also the Map tab's fallback, which passes a `banner` with the reason. */
+export function BuildingList({ banner }: { banner?: ReactNode }): ReactNode {
+  const go = useGo();
+  const query = useBuildings();
+  const [input, setInput] = useState('');
+  const [filter, setFilter] = useState<BuildingFilter>({});
+  const matches = useBuildingSearch(useDeferredValue(input), filter);
+
+  function clearSearch(): void {
+    setInput('');
+    setFilter({});
+  }
+
+  const emptyState = query.data?.items.length ? (
+    <EmptyState
+      icon={SearchX}
+      message="No building matches that"
+      detail="Try its name, code or nickname, or a department."
+      action={{ label: 'Show all buildings', onPress: clearSearch }}
+    />
+  ) : (
+    <EmptyState icon={Landmark} message="No buildings yet" detail="They appear once the campus adds them." />
+  );
+
+  return (
+    <ListScreen
+      title="Buildings"
+      refreshable
+      items={matches}
+      keyOf={({ building }) => building.id}
+      renderItem={(match) => (
+        <BuildingRow match={match} onPress={() => go('Building', { id: match.building.id })} />
+      )}
+      header={
+        <>
+          {banner}
+          <Loaded query={query}>
+            {() => (
+              <>
+                <SearchField label="Search buildings" value={input} onChange={setInput} />
+                <ChipRow>
+                  <FilterChips filter={filter} onChange={setFilter} />
+                </ChipRow>
+                <Status message={describeMatchCount(matches?.length ?? 0)} />
+              </>
+            )}
+          </Loaded>
+        </>
+      }
+      empty={matches && emptyState}
+    />
+  );
+}
+
+export function BuildingsScreen(): ReactNode {
+  return <BuildingList />;
+}

@@ -1,11 +1,12 @@
 import type { ContentType } from '@campus/core/content/content-type';
+import type { Entry } from '@campus/core/content/entry';
 import { editingEndpoints, type Selection } from '@campus/core/features/editing/contract';
-import type { DataProvider, GetListParams, SortPayload } from 'react-admin';
+import type { DataProvider, GetListParams, GetManyParams, SortPayload } from 'react-admin';
 import { api } from './api';
 
 /** Each of a list's own filters holds a condition, under the filter's name. */
 export function selectionOf(filterValues: unknown, sort: SortPayload | undefined): Selection {
-  const { search, status, origin, ...conditions } = filterValues as Selection;
+  const { q: search, status, origin, ...conditions } = (filterValues ?? {}) as Selection & { q?: string };
   return {
     search,
     status,
@@ -16,19 +17,27 @@ export function selectionOf(filterValues: unknown, sort: SortPayload | undefined
   };
 }
 
-/** Feeds react-admin's lists. Changes carry versions and actions that its interface lacks, so they use `api`. */
+// react-admin's reference inputs read fields from the top level of a record.
+const flattenEntry = (entry: Entry): Entry => ({ ...entry.fields, ...entry });
+
+/** Feeds react-admin's lists and references. Changes carry versions and actions that it lacks, so they use `api`. */
 export function contentProvider(types: ContentType[]): DataProvider {
-  const lists = new Map(types.map((type) => [type.name, editingEndpoints(type).list]));
+  function getEndpoints(name: string): ReturnType<typeof editingEndpoints> {
+    const type = types.find((candidate) => candidate.name === name);
+    if (!type) throw new Error(`There is no content type named ${name}.`);
+    return editingEndpoints(type);
+  }
   async function getList(name: string, { filter, sort, pagination }: GetListParams): Promise<object> {
-    const list = lists.get(name);
-    if (!list) throw new Error(`There is no content type named ${name}.`);
-    const { items, total } = await api(list, {
+    const { items, total } = await api(getEndpoints(name).list, {
       ...selectionOf(filter, sort),
-      page: 1,
-      perPage: 25,
       ...pagination,
     });
-    return { data: items, total };
+    return { data: items.map(flattenEntry), total };
   }
-  return { getList } as DataProvider;
+  async function getMany(name: string, { ids }: GetManyParams<Entry>): Promise<object> {
+    return {
+      data: await Promise.all(ids.map((id) => api(getEndpoints(name).get, { id }).then(flattenEntry))),
+    };
+  }
+  return { getList, getMany } as DataProvider;
 }

@@ -2,7 +2,7 @@ import LostIcon from '@mui/icons-material/SearchOffOutlined';
 import { Button, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import { AdminUI, Resource } from 'react-admin';
-import { session } from '../session/session';
+import { session, useSession } from '../session/session';
 import { useEditor } from '../session/use-editor';
 import { EmptyState } from '../ui/empty-state';
 import { PageFrame } from '../ui/page-frame';
@@ -11,11 +11,12 @@ import { Layout } from './layout';
 import { usePages } from './use-pages';
 
 function NoAccess(): ReactNode {
+  const universityId = useSession().profile?.universityId;
   return (
     <Doorway>
       <Typography>
         You are signed in as {useEditor().name}, who has no areas to edit. Ask one of the app's admins for
-        access.
+        access.{universityId && ` They will need your university id, ${universityId}.`}
       </Typography>
       <Button variant="outlined" onClick={() => void session.signOut()}>
         Sign out

@@ -49,7 +49,7 @@ function themeOf(mode: 'light' | 'dark'): ThemeOptions {
     },
     shape: { borderRadius: 8 },
     typography: {
-      fontFamily: 'system-ui, sans-serif',
+      fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Inter, Roboto, system-ui, sans-serif',
       h1: { fontSize: '1.625rem', fontWeight: 700, lineHeight: 1.35, letterSpacing: '-0.015em' },
       h2: { fontSize: '1rem', fontWeight: 600, lineHeight: 1.5 },
       h3: { fontSize: '0.875rem', fontWeight: 600, lineHeight: 1.5 },

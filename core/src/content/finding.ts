@@ -7,7 +7,8 @@ export const finding = z.object({
   key: z.string(),
   /** The heading that it is listed under, such as "Class rooms that match no building". */
   group: z.string(),
-  area: z.enum(areas),
+  /** Null restricts the finding to admins, as for app crashes. */
+  area: z.nullable(z.enum(areas)),
   /** An area's editors get one mail for each urgent finding. */
   urgent: z.boolean(),
   title: z.string(),

@@ -1,7 +1,7 @@
 import type { ImportReport } from '@campus/core/content/import-report';
 import type { Store } from '../context';
 import { ImportRefused, type Problem } from '../imports/reading';
-import { type ImportRequest, isLargeRemoval, runImport } from '../imports/run-import';
+import { type ImportRequest, isLargeRemoval, RemovalNeedsConfirming, runImport } from '../imports/run-import';
 
 const PROBLEMS_LISTED = 1000;
 
@@ -20,6 +20,7 @@ export async function reportImport(
     return { changes, refusal: null, largeRemoval: isLargeRemoval(changes), problems, problemCount };
   } catch (error) {
     if (!(error instanceof ImportRefused)) throw error;
-    return { changes: null, refusal: error.message, largeRemoval: false, problems, problemCount };
+    const largeRemoval = error instanceof RemovalNeedsConfirming;
+    return { changes: null, refusal: error.message, largeRemoval, problems, problemCount };
   }
 }

@@ -35,7 +35,7 @@ function FilterGroup({ name, label, choices }: Filter): ReactNode {
 export function FilterRail({ filters }: { filters: Filter[] }): ReactNode {
   return (
     <Stack role="search" spacing={{ xs: 1, md: 2 }} useFlexGap>
-      <FilterLiveSearch source="search" variant="outlined" margin="none" />
+      <FilterLiveSearch variant="outlined" margin="none" />
       {filters.map((filter) => (
         <FilterGroup key={filter.name} {...filter} />
       ))}

@@ -1,5 +1,5 @@
 /** A link that dials a number as a directory writes it, pausing before an extension. Null if it can't be dialled. */
-export function callLink(phone: string): string | null {
+export function buildCallLink(phone: string): string | null {
   const [, number = '', extension] =
     /^([+\d(][\d\s().\-–/]*?)(?:,?\s*(?:x|ext\.?|extension)\s*(\d+))?$/i.exec(phone.trim()) ?? [];
   // In "+44 (0)20…" the zero is only for callers who leave out the country.
@@ -8,5 +8,5 @@ export function callLink(phone: string): string | null {
   return `tel:${digits}${extension ? `,${extension}` : ''}`;
 }
 
-export const mailLink = (email: string): string =>
+export const buildMailLink = (email: string): string =>
   `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;

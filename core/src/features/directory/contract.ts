@@ -3,8 +3,8 @@ import { endpoint } from '../../api/endpoint';
 import { id, openEnum, text, tolerantList } from '../../api/schemas';
 import { searchText } from '../../search-text';
 
-export const MOST_RESULTS = 50;
-export const LONGEST_QUERY = 100;
+export const MAX_RESULTS = 50;
+const MAX_QUERY_LENGTH = 100;
 
 export const isSearchable = (query: string): boolean => searchText(query).length >= 2;
 
@@ -30,7 +30,7 @@ export const searchDirectory = endpoint({
   path: '/directory',
   summary: 'People and departments by name, best match first',
   access: 'public',
-  input: z.object({ q: text(LONGEST_QUERY).check(z.refine(isSearchable, 'Type at least 2 characters')) }),
+  input: z.object({ q: text(MAX_QUERY_LENGTH).check(z.refine(isSearchable, 'Type at least 2 characters')) }),
   output: z.object({ items: tolerantList(directoryEntry) }),
 });
 

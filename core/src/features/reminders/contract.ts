@@ -5,7 +5,7 @@ import { id, instant, nothing, openEnum, text, tolerantList } from '../../api/sc
 export const leadChoices = [5, 10, 15] as const;
 export type LeadMinutes = (typeof leadChoices)[number];
 
-export const MOST_CHANGES_PER_CALL = 100;
+export const MAX_CHANGES_PER_REQUEST = 100;
 
 const statuses = ['scheduled', 'sent', 'cancelled'] as const;
 
@@ -43,7 +43,7 @@ export const saveReminders = endpoint({
   path: '/me/reminders',
   summary: 'Add or cancel reminders. A cancellation is final, and beyond twenty the soonest stay',
   access: 'signed-in',
-  input: z.object({ items: z.array(reminderChange).check(z.maxLength(MOST_CHANGES_PER_CALL)) }),
+  input: z.object({ items: z.array(reminderChange).check(z.maxLength(MAX_CHANGES_PER_REQUEST)) }),
   output: z.object({
     items: reminderList,
     refused: tolerantList(z.object({ id, reason: z.enum(['past', 'too-far-ahead', 'limit']) })),

@@ -1,53 +1,57 @@
 import type { Instant } from '../../campus-time';
 import type { Reminder } from './contract';
-import { currentReminders, isActive, isCancelled, MOST_ACTIVE_REMINDERS, timeRefusal } from './rules';
+import {
+  cancelReminder,
+  isActive,
+  isCancelled,
+  listCurrentReminders,
+  MAX_ACTIVE_REMINDERS,
+  validateNotifyTime,
+} from './rules';
 
-export interface Merged {
+export interface MergeResult {
   items: Reminder[];
-  /** The ids of those that were cancelled to stay within the limit. */
-  overLimit: string[];
+  /** The reminders that this merge cancelled to stay within `MAX_ACTIVE_REMINDERS`. */
+  overLimitIds: string[];
 }
 
-export const cancelled = (reminder: Reminder): Reminder => ({ ...reminder, status: 'cancelled' });
-
 /**
- * Joins two copies of a person's reminders. A cancelled one is kept until its bus has left, and wins, so that
- * no older copy can bring it back.
+ * Merges two replicas of a user's reminders. A cancelled reminder stays as a tombstone until its bus departs
+ * and wins any conflict, so a stale replica cannot restore it.
  */
-export function mergeReminders(ours: readonly Reminder[], theirs: readonly Reminder[], now: Instant): Merged {
+export function mergeReminders(
+  ours: readonly Reminder[],
+  theirs: readonly Reminder[],
+  now: Instant,
+): MergeResult {
   const byId = new Map<string, Reminder>();
   for (const reminder of [...ours, ...theirs]) {
     const first = byId.get(reminder.id) ?? reminder;
-    byId.set(reminder.id, isCancelled(reminder) ? cancelled(first) : first);
+    byId.set(reminder.id, isCancelled(reminder) ? cancelReminder(first) : first);
   }
 
-  const alerts = new Set<string>();
-  const overLimit: string[] = [];
-  const items = currentReminders([...byId.values()], now).map((reminder) => {
+  const activeKeys = new Set<string>();
+  const overLimitIds: string[] = [];
+  const items = listCurrentReminders([...byId.values()], now).map((reminder) => {
     if (!isActive(reminder, now)) return reminder;
-    const alert = JSON.stringify([
-      reminder.routeId,
-      reminder.stopId,
-      reminder.departsAt,
-      reminder.leadMinutes,
-    ]);
-    if (alerts.has(alert)) return cancelled(reminder);
-    alerts.add(alert);
-    if (alerts.size <= MOST_ACTIVE_REMINDERS) return reminder;
-    overLimit.push(reminder.id);
-    return cancelled(reminder);
+    const key = JSON.stringify([reminder.routeId, reminder.stopId, reminder.departsAt, reminder.leadMinutes]);
+    if (activeKeys.has(key)) return cancelReminder(reminder);
+    activeKeys.add(key);
+    if (activeKeys.size <= MAX_ACTIVE_REMINDERS) return reminder;
+    overLimitIds.push(reminder.id);
+    return cancelReminder(reminder);
   });
-  return { items, overLimit };
+  return { items, overLimitIds };
 }
 
-/** What a device has that the server has yet to hear of. */
-export function unmirrored(
-  onDevice: readonly Reminder[],
-  onServer: readonly Reminder[],
+/** The additions and cancellations in `local` that `remote` lacks. */
+export function listUnsyncedChanges(
+  local: readonly Reminder[],
+  remote: readonly Reminder[],
   now: Instant,
 ): Reminder[] {
-  return onDevice.filter((reminder) => {
-    const copy = onServer.find(({ id }) => id === reminder.id);
-    return copy ? isCancelled(reminder) && !isCancelled(copy) : !timeRefusal(reminder, now);
+  return local.filter((reminder) => {
+    const replica = remote.find(({ id }) => id === reminder.id);
+    return replica ? isCancelled(reminder) && !isCancelled(replica) : !validateNotifyTime(reminder, now);
   });
 }

@@ -1,6 +1,6 @@
 import { DAY } from '@campus/core/campus-time';
 import type { DirectoryFields } from '@campus/core/features/directory/content';
-import { MOST_RESULTS } from '@campus/core/features/directory/contract';
+import { MAX_RESULTS } from '@campus/core/features/directory/contract';
 import { searchText } from '@campus/core/search-text';
 import type { Context } from '../../context';
 import { spellerOf } from './spelling';
@@ -23,28 +23,28 @@ const byPrefix = {
   name: 'directory by prefix',
   text: `
     with starting as (
-      (${live} and search_name between $2 and $3 order by search_name limit ${MOST_RESULTS})
+      (${live} and search_name between $2 and $3 order by search_name limit ${MAX_RESULTS})
       union all
       (${live} and surname_first(search_name) between $2 and $3 and not starts_with(search_name, $2)
-        order by surname_first(search_name) limit ${MOST_RESULTS})
+        order by surname_first(search_name) limit ${MAX_RESULTS})
     ), ranked as (
       select id, fields, search_name <> $2 as partial, not name_words(search_name) @@ $5::tsquery as unfinished,
         fields ->> 'kind' = 'person' as person, surname_first(search_name) as surname
       from (
         table starting
         union all (${live} and name_words(search_name) @@ $4::tsquery and fields ->> 'kind' = 'department' limit 10)
-        union all (${live} and name_words(search_name) @@ $4 and (select count(*) from starting) < ${MOST_RESULTS} limit 200)
+        union all (${live} and name_words(search_name) @@ $4 and (select count(*) from starting) < ${MAX_RESULTS} limit 200)
       ) as matches
     )
     select distinct on (partial, unfinished, person, surname, id) id, fields from ranked
-    order by partial, unfinished, person, surname, id limit ${MOST_RESULTS}`,
+    order by partial, unfinished, person, surname, id limit ${MAX_RESULTS}`,
 };
 
 const byGuess = {
   name: 'directory by guess',
   text: `
     select id, fields from (${live} and name_words(search_name) @@ $2::tsquery limit 200) as matches
-    order by ts_rank(name_words(search_name), $3::tsquery) desc, surname_first(search_name), id limit ${MOST_RESULTS}`,
+    order by ts_rank(name_words(search_name), $3::tsquery) desc, surname_first(search_name), id limit ${MAX_RESULTS}`,
 };
 
 /** Searches names by the start of each word, in any order. With few matches, it also allows a typo in each word. */
@@ -78,7 +78,7 @@ export function directorySearch({ pool, hold, clock }: Context): (query: string)
     const guessed = await find(byGuess, anyGuess.join('&'), words.join('|'));
     return [...matches, ...guessed.filter(({ id }) => !matches.some((match) => match.id === id))].slice(
       0,
-      MOST_RESULTS,
+      MAX_RESULTS,
     );
   };
 }

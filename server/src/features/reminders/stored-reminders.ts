@@ -8,15 +8,15 @@ import type {
 } from '@campus/core/features/reminders/contract';
 import { mergeReminders } from '@campus/core/features/reminders/merge';
 import {
-  currentReminders,
+  listCurrentReminders,
   isCancelled,
-  reminderOf,
-  timeRefusal,
+  createReminder,
+  validateNotifyTime,
 } from '@campus/core/features/reminders/rules';
 import type { Db } from '../../db/database';
 
 /** Cancelled reminders are kept until their bus has left. No rider comes near this many. */
-const MOST_STORED = 1000;
+const MAX_STORED_REMINDERS = 1000;
 
 export async function readReminders(db: Db, userId: string, now: Instant): Promise<Reminder[]> {
   const rows = await db
@@ -25,9 +25,13 @@ export async function readReminders(db: Db, userId: string, now: Instant): Promi
     .where('userId', '=', userId)
     .execute();
   const reminders = rows.map(({ departsAt, cancelled, ...row }) =>
-    reminderOf({ ...row, departsAt: departsAt.toISOString(), status: cancelled ? 'cancelled' : 'scheduled' }),
+    createReminder({
+      ...row,
+      departsAt: departsAt.toISOString(),
+      status: cancelled ? 'cancelled' : 'scheduled',
+    }),
   );
-  return currentReminders(reminders, now);
+  return listCurrentReminders(reminders, now);
 }
 
 async function writeReminders(db: Db, userId: string, reminders: Reminder[]): Promise<void> {
@@ -58,16 +62,17 @@ export function mirrorReminders(
     const wasCancelled = new Map(stored.map((reminder) => [reminder.id, isCancelled(reminder)]));
 
     const refused: Refusal[] = [];
-    const accepted = changes.map(reminderOf).filter((reminder) => {
+    const accepted = changes.map(createReminder).filter((reminder) => {
       if (wasCancelled.has(reminder.id)) return true;
-      const reason = timeRefusal(reminder, now) ?? (stored.length >= MOST_STORED ? 'limit' : undefined);
+      const reason =
+        validateNotifyTime(reminder, now) ?? (stored.length >= MAX_STORED_REMINDERS ? 'limit' : undefined);
       if (reason) refused.push({ id: reminder.id, reason });
       return !reason;
     });
 
-    const { items, overLimit } = mergeReminders(stored, accepted, now);
+    const { items, overLimitIds } = mergeReminders(stored, accepted, now);
     const altered = items.filter((reminder) => wasCancelled.get(reminder.id) !== isCancelled(reminder));
     await writeReminders(transaction, userId, altered);
-    return { items, refused: [...refused, ...overLimit.map((id): Refusal => ({ id, reason: 'limit' }))] };
+    return { items, refused: [...refused, ...overLimitIds.map((id): Refusal => ({ id, reason: 'limit' }))] };
   });
 }

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { dateAt } from '@campus/core/campus-time';
 import type { ShuttleRoute } from '@campus/core/features/shuttles/contract';
-import { routeName } from '@campus/core/features/shuttles/route-name';
+import { getRouteName } from '@campus/core/features/shuttles/route-name';
 import { sql } from 'kysely';
 import { EXAMPLES_SHOWN, type ImportChanges, type Importing, type Tally } from '../../imports/import-kind';
 import { compactRoute } from './compact-route';
@@ -9,7 +9,7 @@ import { readGtfs } from './gtfs/read-gtfs';
 
 const tally = (routes: ShuttleRoute[]): Tally => ({
   count: routes.length,
-  examples: routes.slice(0, EXAMPLES_SHOWN).map(routeName),
+  examples: routes.slice(0, EXAMPLES_SHOWN).map(getRouteName),
 });
 
 /** Makes a feed the timetable in force, wherever the last one came from. Its records are its routes. */
@@ -35,7 +35,7 @@ export async function storeTimetable(importing: Importing): Promise<ImportChange
     if (keptKeys.has(route.id) && before && before.lastDate >= today) {
       reading.report({
         advisory: true,
-        cause: `${routeName(route)} keeps its earlier times until its rows are mended.`,
+        cause: `${getRouteName(route)} keeps its earlier times until its rows are mended.`,
       });
       routes.unchanged.push(route);
       continue;

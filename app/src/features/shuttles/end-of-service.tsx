@@ -1,0 +1,17 @@
+import { dateAt } from '@campus/core/campus-time';
+import type { Departure } from '@campus/core/features/shuttles/departures';
+import { describeDepartureTime, NO_MORE_DEPARTURES } from '@campus/core/features/shuttles/wording';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import type { ReactNode } from 'react';
+import { useCampus, useNow } from '../../data';
+import { Banner } from '../../ui';
+
+/** `next` is the first departure on a later service day, if the timetable has one. */
+export function EndOfService({ next }: { next: Departure | undefined }): ReactNode {
+  const { zone, format } = useCampus();
+  const now = useNow();
+  const message = next
+    ? `Next bus: ${format.day(dateAt(zone, next.departsAt), now)} at ${describeDepartureTime(next, format)}`
+    : 'No later bus is listed yet.';
+  return <Banner tone="muted" icon={MoonStar} title={NO_MORE_DEPARTURES} message={message} />;
+}

@@ -1,0 +1,34 @@
+import type { CampusFormat } from '../../campus-format';
+import { type Instant, MINUTE } from '../../campus-time';
+import type { Departure } from './departures';
+
+export const NO_MORE_DEPARTURES = 'No more departures today';
+
+const pickupNotes = {
+  'phone-ahead': 'Phone ahead to be picked up',
+  'ask-driver': 'Signal the driver to stop',
+  none: undefined,
+};
+
+/** An approximate time has a leading "~". */
+export const formatDepartureTime = ({ departsAt, approximate }: Departure, format: CampusFormat): string =>
+  `${approximate ? '~' : ''}${format.time(departsAt)}`;
+
+/** For sentences and screen readers, which skip "~". */
+export const describeDepartureTime = ({ departsAt, approximate }: Departure, format: CampusFormat): string =>
+  `${approximate ? 'about ' : ''}${format.time(departsAt)}`;
+
+/** Such as "in 4 min". Undefined from an hour ahead, where the clock time reads better. */
+export function describeWait({ departsAt }: Departure, now: Instant): string | undefined {
+  const minutes = Math.ceil((departsAt - now) / MINUTE);
+  if (minutes >= 60) return undefined;
+  return minutes > 0 ? `in ${minutes} min` : 'now';
+}
+
+export const describeHeadsign = (headsign: string): string | undefined =>
+  headsign ? `To ${headsign.replace(/^to\s+/i, '')}` : undefined;
+
+export const describeHeadway = ({ headwaySeconds }: Departure): string | undefined =>
+  headwaySeconds ? `About every ${Math.max(1, Math.round(headwaySeconds / 60))} min` : undefined;
+
+export const describePickup = ({ pickup }: Departure): string | undefined => pickup && pickupNotes[pickup];

@@ -2,9 +2,9 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Runtime } from './data';
 import { RuntimeProvider } from './data/runtime-provider';
-import type { Device } from './device/device';
+import type { Device, Unsubscribe } from './device/device';
 import { features } from './features';
-import { crashReporter } from './features/crashes/crash-reporter';
+import { createCrashReporter } from './features/crashes/crash-reporter';
 import { runtimeOn } from './runtime';
 import { CampusGate, type CampusGateProps } from './shell/campus-gate';
 import { type Host, HostContext } from './shell/host';
@@ -14,6 +14,8 @@ import { type ImageView, PictureSource } from './ui';
 export interface AppProps extends CampusGateProps, Pick<Host, 'map' | 'reload'> {
   device: Device;
   ImageView?: ImageView;
+  /** Reports the errors that no error boundary catches, such as those in event handlers. */
+  subscribeToErrors?: (listener: (error: unknown) => void) => Unsubscribe;
 }
 
 // With no metrics at all, nothing would be drawn until the first layout.
@@ -22,12 +24,16 @@ const initialMetrics = initialWindowMetrics ?? {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
-export function App({ device, map, ImageView, reload, ...gate }: AppProps): ReactNode {
+export function App({ device, map, ImageView, reload, subscribeToErrors, ...gate }: AppProps): ReactNode {
   const [runtime, setRuntime] = useState<Runtime>();
   useEffect(() => void runtimeOn(device).then(setRuntime), [device]);
   const host = useMemo(
-    () => runtime && { features, map, reload, onCrash: crashReporter(runtime) },
+    () => runtime && { features, map, reload, onCrash: createCrashReporter(runtime) },
     [runtime, map, reload],
+  );
+  useEffect(
+    () => subscribeToErrors?.((error) => host?.onCrash(error, 'Uncaught')),
+    [subscribeToErrors, host],
   );
   const pictures = useMemo(() => ({ serverUrl: device.serverUrl, ImageView }), [device, ImageView]);
   if (!runtime) return null;

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { sampleAccounts } from '../../dev/sample-campus/accounts';
 import { chooseAccount } from './sign-in';
 
@@ -57,6 +57,21 @@ export async function openTab(page: Page, name: TabName) {
 export async function refresh(page: Page) {
   await button(page, 'Refresh').click();
   await expect(page.locator('[aria-label="Refresh"][aria-busy="true"]')).toHaveCount(0);
+}
+
+export async function signOut(page: Page) {
+  await openTab(page, 'More');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('alert')).toHaveText('Signed out');
+}
+
+/** Presses Tab until `target` has the focus. */
+export async function tabTo(target: Locator) {
+  await expect(target).toBeVisible();
+  await expect(async () => {
+    await target.page().keyboard.press('Tab');
+    expect(await target.evaluate((element) => element === document.activeElement)).toBe(true);
+  }).toPass({ intervals: [0], timeout: 15_000 });
 }
 
 /** After this the page can be loaded with no network. */

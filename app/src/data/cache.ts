@@ -60,6 +60,7 @@ export function createCache(setup: CacheSetup): Cache {
   function readStored(endpoint: Endpoint, text: string): PersistedQuery {
     const stored = JSON.parse(text) as PersistedQuery;
     const copy = stored.state.data as Copy;
+    if (!Number.isFinite(copy.fetchedAt)) throw new Error('fetchedAt is not a timestamp.');
     if (hasExpired(endpoint, copy, device.now())) throw new Error('The copy has expired.');
     copy.value = endpoint.output.parse(copy.value);
     return stored;

@@ -21,6 +21,13 @@ function keepTime({ device, clock }: Runtime): Unsubscribe {
   };
 }
 
+/** Erases expired personal replies now, and whenever the app enters or leaves the foreground. */
+function startSweepingPersonalCache({ device, personalCache }: Runtime): Unsubscribe {
+  const sweepCache = (): void => void personalCache.get().sweep();
+  sweepCache();
+  return device.connectivity.onForegroundChange(sweepCache);
+}
+
 export function RuntimeProvider({ runtime, children }: { runtime: Runtime; children: ReactNode }): ReactNode {
   const { connectivity } = runtime.device;
 
@@ -30,7 +37,7 @@ export function RuntimeProvider({ runtime, children }: { runtime: Runtime; child
   );
   useEffect(() => connectivity.onForegroundChange((shown) => focusManager.setFocused(shown)), [connectivity]);
   useEffect(() => keepTime(runtime), [runtime]);
-  useEffect(() => void runtime.personalCache.get().sweep(), [runtime]);
+  useEffect(() => startSweepingPersonalCache(runtime), [runtime]);
 
   return (
     <RuntimeContext value={runtime}>

@@ -78,7 +78,7 @@ export function CampusGate({
   return (
     <ThemeProvider brandColor={config?.campus.brandColor}>
       <ThemedStatusBar />
-      <CrashBoundary place="App" Frame={CenteredPage}>
+      <CrashBoundary name="App" Frame={CenteredPage}>
         {content()}
       </CrashBoundary>
       <Toasts />

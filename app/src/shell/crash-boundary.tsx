@@ -6,18 +6,18 @@ import { useHost } from './host';
 
 interface CrashBoundaryProps {
   /** How a crash report names this part of the app. */
-  place: string;
-  /** What to draw the apology in. With none, the part just goes away. */
+  name: string;
+  /** Wraps the fallback message. Without it, the fallback renders nothing. */
   Frame?: ComponentType<{ children: ReactNode }>;
   children: ReactNode;
 }
 
 /** Keeps a fault in one screen or card from taking the rest with it. */
-export function CrashBoundary({ place, Frame, children }: CrashBoundaryProps): ReactNode {
+export function CrashBoundary({ name, Frame, children }: CrashBoundaryProps): ReactNode {
   const { onCrash } = useHost();
   return (
     <ErrorBoundary
-      onError={(error) => onCrash(error, place)}
+      onError={(error) => onCrash(error, name)}
       fallbackRender={({ resetErrorBoundary }) =>
         Frame && (
           <Frame>

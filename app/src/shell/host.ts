@@ -7,7 +7,7 @@ import type { AppFeature } from './feature';
 export interface Host {
   features: readonly AppFeature[];
   map: MapKit;
-  onCrash: (error: unknown, place: string) => void;
+  onCrash: (error: unknown, component: string) => void;
   /** Loads the app afresh. A browser needs this to try again for code that it failed to fetch. */
   reload?: () => void;
 }

@@ -45,7 +45,7 @@ export function ScreenHost({ definition, route, navigation }: ScreenHostProps): 
   return (
     <ScreenFrame value={frame}>
       <FocusKeeper focused={focused}>
-        <CrashBoundary place={route.name} Frame={Screen}>
+        <CrashBoundary name={route.name} Frame={Screen}>
           {visited && (
             <Guarded guard={definition}>
               <LazyScreen definition={definition} route={route} />

@@ -3,14 +3,14 @@ import { describeError } from '@campus/core/features/crashes/describe-error';
 import type { Runtime } from '../../data';
 import type { Host } from '../../shell/host';
 
-/** Tells our own server of each fault, once a launch, in a call that carries no token. */
-export function crashReporter({ api, device: { platform, appVersion } }: Runtime): Host['onCrash'] {
-  const told = new Set<string>();
-  return (error, place) => {
-    const report = { ...describeError(error), place, platform, appVersion };
+/** Reports each distinct error to our own server once per launch, in a request that carries no token. */
+export function createCrashReporter({ api, device: { platform, appVersion } }: Runtime): Host['onCrash'] {
+  const reportedKeys = new Set<string>();
+  return (error, component) => {
+    const report = { ...describeError(error), component, platform, appVersion };
     const key = JSON.stringify(report);
-    if (told.has(key)) return;
-    told.add(key);
-    api(reportCrash, report).catch(() => told.delete(key));
+    if (reportedKeys.has(key)) return;
+    reportedKeys.add(key);
+    api(reportCrash, report).catch(() => reportedKeys.delete(key));
   };
 }

@@ -43,7 +43,7 @@ function Today(): ReactNode {
       {cards
         .filter(({ shown }) => shown)
         .map(({ card }) => (
-          <CrashBoundary key={card.id} place={`${card.id}-card`} Frame={Card}>
+          <CrashBoundary key={card.id} name={`${card.id}-card`} Frame={Card}>
             <card.Card />
           </CrashBoundary>
         ))}

@@ -6,11 +6,13 @@ import {
 } from '@campus/core/features/home/arrange-cards';
 import * as z from 'zod/mini';
 import { preference, usePreference, useVerdict } from '../../data';
-import { usePersona } from '../../session';
+import { usePersona, useSession } from '../../session';
 import { type HomeCard, useFeatures } from '../../shell';
 import { signInCard } from './sign-in-card';
 
-const layoutsByPersona = preference('home-layouts', z.record(z.string(), z.optional(homeLayout)), {});
+const layoutsByPersona = z.record(z.string(), z.optional(homeLayout));
+const guestLayouts = preference('home-layouts', layoutsByPersona, {});
+const personalLayouts = preference('home-layouts', layoutsByPersona, {}, 'personal');
 
 interface HomeCards {
   cards: Arranged<HomeCard>[];
@@ -22,7 +24,7 @@ interface HomeCards {
 export function useHomeCards(): HomeCards {
   const persona = usePersona();
   const verdict = useVerdict();
-  const [layouts, setLayouts] = usePreference(layoutsByPersona);
+  const [layouts, setLayouts] = usePreference(useSession().profile ? personalLayouts : guestLayouts);
   const all = useFeatures()
     .flatMap(({ cards = [] }) => cards)
     .filter(({ access = 'public' }) => persona !== 'alumni' || access === 'public');

@@ -43,8 +43,8 @@ export function MoreScreen(): ReactNode {
     });
 
   function signOut(): void {
-    void session.signOut().then(() => toast.success('Signed out'));
-    go('Home');
+    void session.signOut();
+    toast.success('Signed out');
   }
 
   return (

@@ -6,7 +6,7 @@ export const homeLayout = z.object({ order: z.array(z.string()), shown: z.record
 export type HomeLayout = z.infer<typeof homeLayout>;
 
 /** Each persona's Home, in order. Any other card that the person may see can be turned on. */
-const usualCards: Record<Persona, readonly string[]> = {
+const defaultCardIds: Record<Persona, readonly string[]> = {
   student: [
     'waitlist-offer',
     'classes',
@@ -29,27 +29,27 @@ export interface Arranged<Card> {
   shown: boolean;
 }
 
-/** A card that the layout doesn't know, such as one whose flag has just come on, takes its usual place. */
+/** A card that the layout doesn't know, such as one whose flag has just come on, takes its default position. */
 export function arrangeCards<Card extends { id: string }>(
   cards: readonly Card[],
   persona: Persona,
   layout: HomeLayout = { order: [], shown: {} },
 ): Arranged<Card>[] {
-  const usual = usualCards[persona];
+  const defaultIds = defaultCardIds[persona];
   const order = [...layout.order];
-  let place = 0;
-  for (const id of usual.filter((id) => cards.some((card) => card.id === id))) {
-    if (!order.includes(id)) order.splice(place, 0, id);
-    place = order.indexOf(id) + 1;
+  let insertIndex = 0;
+  for (const id of defaultIds.filter((id) => cards.some((card) => card.id === id))) {
+    if (!order.includes(id)) order.splice(insertIndex, 0, id);
+    insertIndex = order.indexOf(id) + 1;
   }
-  const rank = ({ id }: Card): number => (order.includes(id) ? order.indexOf(id) : order.length);
+  const getRank = ({ id }: Card): number => (order.includes(id) ? order.indexOf(id) : order.length);
   return [...cards]
-    .sort((a, b) => rank(a) - rank(b))
-    .map((card) => ({ card, shown: layout.shown[card.id] ?? usual.includes(card.id) }));
+    .sort((a, b) => getRank(a) - getRank(b))
+    .map((card) => ({ card, shown: layout.shown[card.id] ?? defaultIds.includes(card.id) }));
 }
 
-export function moveCard(order: readonly string[], id: string, by: number): string[] {
+export function moveCard(order: readonly string[], id: string, offset: number): string[] {
   const moved = order.filter((other) => other !== id);
-  moved.splice(Math.max(0, order.indexOf(id) + by), 0, id);
+  moved.splice(Math.max(0, order.indexOf(id) + offset), 0, id);
   return moved;
 }

@@ -16,6 +16,8 @@ const styles = {
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
   month: { month: 'short' },
+  monthYear: { month: 'long', year: 'numeric' },
+  narrowWeekday: { weekday: 'narrow' },
   monthDay: { month: 'short', day: 'numeric' },
   short: { weekday: 'short', month: 'short', day: 'numeric' },
   long: { weekday: 'long', month: 'long', day: 'numeric' },

@@ -1,20 +1,7 @@
-import { addDays, dateAt, type Instant, type IsoDate, mondayOf, type Zone } from '../../campus-time';
+import { dateAt, type Instant, type IsoDate, type Zone } from '../../campus-time';
+import type { DateRange } from './date-range';
 import { daysOf, isOver, spansDays } from './event-time';
 import type { EventTimes } from './fields';
-
-/** Campus dates, both included. */
-export interface DateRange {
-  from: IsoDate;
-  to: IsoDate;
-}
-
-export type NamedRange = 'today' | 'weekend' | 'week';
-
-export function namedRange(name: NamedRange, today: IsoDate): DateRange {
-  if (name !== 'weekend') return { from: today, to: addDays(today, name === 'week' ? 6 : 0) };
-  const saturday = addDays(mondayOf(today), 5);
-  return { from: today > saturday ? today : saturday, to: addDays(saturday, 1) };
-}
 
 export interface AgendaItem<Event> {
   /** The day that it is listed under. */
@@ -26,7 +13,7 @@ export interface AgendaItem<Event> {
  * The events in a range, or with no range all that aren't over. Each is listed once. One that began on an
  * earlier day, such as an exhibition, comes after the first day's own events.
  */
-export function agenda<Event extends EventTimes>(
+export function buildAgenda<Event extends EventTimes>(
   events: readonly Event[],
   range: DateRange | undefined,
   zone: Zone,

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { endpoint } from '../../api/endpoint';
 import { cursor } from '../../api/paging';
 import { id, isoDate, nothing, text, tolerantList } from '../../api/schemas';
+import { titleQuery } from '../../title-search';
 import { eventFields, eventTextLimits } from './fields';
 
 const campusEvent = z.extend(eventFields, {
@@ -41,6 +42,15 @@ export const listNextEvents = endpoint({
   summary: 'The next few events for each audience, without their descriptions',
   access: 'public',
   input: nothing,
+  output: z.object({ items: tolerantList(eventSummary) }),
+});
+
+export const searchEvents = endpoint({
+  method: 'GET',
+  path: '/events/search',
+  summary: 'The soonest upcoming events whose titles match, without their descriptions',
+  access: 'public',
+  input: titleQuery,
   output: z.object({ items: tolerantList(eventSummary) }),
 });
 

@@ -49,3 +49,15 @@ export function datesText(event: EventTimes, zone: Zone, format: CampusFormat): 
     ? `${format.date(firstDay)} – ${format.date(lastDay)}`
     : format.date(firstDay, 'long');
 }
+
+/** "Today, 7:00 PM · Union" or "Wed, Mar 10, all day". */
+export function formatStartAndLocation(
+  event: EventTimes & { locationName: string },
+  zone: Zone,
+  format: CampusFormat,
+  now: Instant,
+): string {
+  const start = Date.parse(event.startsAt);
+  const time = event.allDay ? 'all day' : format.time(start);
+  return [`${format.day(dateAt(zone, start), now)}, ${time}`, event.locationName].filter(Boolean).join(' · ');
+}

@@ -3,6 +3,7 @@ import { endpoint } from '../../api/endpoint';
 import { cursor } from '../../api/paging';
 import { audiences, id, instant, nothing, openEnum, tolerantList } from '../../api/schemas';
 import { richText } from '../../rich-text';
+import { titleQuery } from '../../title-search';
 
 export const newsTags = ['general', 'athletics'] as const;
 export type NewsTag = (typeof newsTags)[number];
@@ -42,6 +43,15 @@ export const listHeadlines = endpoint({
   summary: 'The newest few articles for each audience, without their text',
   access: 'public',
   input: nothing,
+  output: z.object({ items: tolerantList(headline) }),
+});
+
+export const searchNews = endpoint({
+  method: 'GET',
+  path: '/news/search',
+  summary: 'The newest articles whose titles match, without their text',
+  access: 'public',
+  input: titleQuery,
   output: z.object({ items: tolerantList(headline) }),
 });
 

@@ -1,16 +1,19 @@
 import type { Page } from '@campus/core/api/paging';
 import { addDays, dateAt, HOUR, type Instant, instantOf, isoInstant } from '@campus/core/campus-time';
-import { agenda } from '@campus/core/features/events/agenda';
+import { buildAgenda } from '@campus/core/features/events/agenda';
 import {
   type CampusEvent,
   getEvent,
   listEvents,
   listNextEvents,
+  searchEvents,
 } from '@campus/core/features/events/contract';
+import { MAX_TITLE_MATCHES } from '@campus/core/title-search';
 import { type RawBuilder, sql } from 'kysely';
 import { firstForEachPersona, hasAudience } from '../../content/audience';
 import { type ContentRecord, liveRecords } from '../../content/content-table';
 import { livePage } from '../../content/live-page';
+import { matchTitle } from '../../content/title-search';
 import type { Context } from '../../context';
 import { notFound } from '../../http/errors';
 import { heldRoute } from '../../http/held-route';
@@ -77,10 +80,19 @@ export function eventRoutes(context: Context): Route[] {
       // An exhibition that opened weeks ago would otherwise lead the list until it closes.
       const startingFromToday = sql`${startsAt} >= ${isoInstant(instantOf(zone, dateAt(zone, now)))}`;
       const { items } = await page([startingFromToday, notOverBy(now - HOUR)], now);
-      const coming = agenda(items, undefined, zone, now).flatMap(({ event }) =>
+      const coming = buildAgenda(items, undefined, zone, now).flatMap(({ event }) =>
         event.cancelled ? [] : event,
       );
       return { items: firstForEachPersona(coming, NEXT_EVENTS) };
+    }),
+    heldRoute(context, searchEvents, tables, async ({ q }, now) => {
+      const where = sql`${matchTitle(q)} and ${notOverBy(now - HOUR)} and ${hasAudience(await flags())}`;
+      const records = await liveRecords(db, 'events', now, {
+        where,
+        orderBy: startsAt,
+        limit: MAX_TITLE_MATCHES,
+      });
+      return { items: await placed(records) };
     }),
     heldRoute(context, getEvent, tables, async ({ id }, now) => {
       const where = sql`id = ${id} and ${hasAudience(await flags())}`;

@@ -6,9 +6,8 @@ import type { ComponentType, ReactElement } from 'react';
 export interface MapMarker {
   id: string;
   position: Position;
+  /** Centred on `position`. Its layout box is the touch target, so a label must overflow that box. */
   content: ReactElement;
-  /** How far below the content's top edge the position is. Without it, the content is centred. */
-  anchorY?: number;
   /** Without one, the marker is decoration. */
   action?: { label: string; onPress: () => void };
 }
@@ -31,6 +30,6 @@ export interface MapViewProps {
 /** MapLibre on one platform. The entry file hands it in beside the `Device`. */
 export interface MapKit {
   View: ComponentType<MapViewProps>;
-  /** The campus's `map.json` where it is part of the app. Without one, the server's is fetched and kept. */
+  /** Returns the `map.json` built into the app, which is shown until the server's copy is cached. */
   bundledMap?: () => unknown;
 }

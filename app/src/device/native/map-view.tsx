@@ -24,13 +24,11 @@ const Source = memo(function Source({ source }: { source: MapSource }): ReactNod
   );
 });
 
-function NativeMarker({ id, position, content, anchorY, action }: MapMarker): ReactNode {
+function NativeMarker({ id, position, content, action }: MapMarker): ReactNode {
   return (
     <Marker
       id={id}
       lngLat={lngLatOf(position)}
-      anchor={anchorY === undefined ? 'center' : 'top'}
-      offset={[0, -(anchorY ?? 0)]}
       onPress={(event) => {
         // Otherwise the press bubbles up to the map's own handler.
         event.stopPropagation();

@@ -15,17 +15,16 @@ interface MarkerProps extends MapMarker {
   order: number;
 }
 
-export function MapLibreMarker({ map, order, position, content, anchorY, action }: MarkerProps): ReactNode {
+export function MapLibreMarker({ map, order, position, content, action }: MarkerProps): ReactNode {
   const [element] = useState(() => document.createElement('div'));
   const { lat, lng } = position;
 
   useEffect(() => {
-    const anchor = anchorY === undefined ? 'center' : 'top';
-    const marker = new Marker({ element, anchor, offset: [0, -(anchorY ?? 0)] });
+    const marker = new Marker({ element });
     marker.setLngLat([lng, lat]).addTo(map);
     element.style.setProperty('pointer-events', 'none');
     return () => void marker.remove();
-  }, [map, element, lat, lng, anchorY]);
+  }, [map, element, lat, lng]);
 
   useEffect(() => element.style.setProperty('z-index', String(order)), [element, order]);
 

@@ -3,13 +3,13 @@ import { describeBuilding } from '@campus/core/features/buildings/kind-names';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { Loaded, useGo } from '../../shell';
-import { Button, Card, EmptyState, Picture, Screen, Stack, Text } from '../../ui';
+import { Button, Card, Picture, Screen, Stack, Text } from '../../ui';
 import { ButtonRow } from './button-row';
 import { HoursCard } from './hours-card';
+import { MissingBuilding } from './missing-building';
 import { OpenStatus } from './open-status';
 import { useBuilding, useBuildings } from './queries';
 
@@ -50,17 +50,6 @@ function BuildingDetails({ building }: { building: Building }): ReactNode {
         </Card>
       )}
     </>
-  );
-}
-
-export function MissingBuilding(): ReactNode {
-  const go = useGo();
-  return (
-    <EmptyState
-      icon={SearchX}
-      message="This building is no longer listed"
-      action={{ label: 'See all buildings', onPress: () => go('Buildings') }}
-    />
   );
 }
 

@@ -10,10 +10,16 @@ import { useBuildings } from './queries';
 import { describeMatchCount, useBuildingSearch } from './use-building-search';
 
 /** Also the Map tab's fallback, which passes a `banner` with the reason. */
-export function BuildingList({ banner }: { banner?: ReactNode }): ReactNode {
+export function BuildingList({
+  banner,
+  initialQuery = '',
+}: {
+  banner?: ReactNode;
+  initialQuery?: string;
+}): ReactNode {
   const go = useGo();
   const query = useBuildings();
-  const [input, setInput] = useState('');
+  const [input, setInput] = useState(initialQuery);
   const [filter, setFilter] = useState<BuildingFilter>({});
   const matches = useBuildingSearch(useDeferredValue(input), filter);
 

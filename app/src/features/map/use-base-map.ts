@@ -1,6 +1,6 @@
 import { type BaseMap, baseMap, getBaseMap } from '@campus/core/features/map/contract';
-import { useMemo } from 'react';
 import { usePublic } from '../../data';
+import type { MapKit } from '../../device/map-view';
 import { useMapView } from '../../shell';
 
 interface BaseMapState {
@@ -9,15 +9,18 @@ interface BaseMapState {
   failed: boolean;
 }
 
+const bundledMapCache = new WeakMap<MapKit, BaseMap | undefined>();
+
+function getBundledMap(mapKit: MapKit): BaseMap | undefined {
+  if (!bundledMapCache.has(mapKit))
+    bundledMapCache.set(mapKit, baseMap.safeParse(mapKit.bundledMap?.()).data);
+  return bundledMapCache.get(mapKit);
+}
+
 /** Prefers the server's map, which may be newer than the bundled one. */
 export function useBaseMap(enabled = true): BaseMapState {
-  const { bundledMap } = useMapView();
+  const mapKit = useMapView();
   const { data, error } = usePublic(getBaseMap, {}, { enabled });
-  const needsBundledMap = enabled && !data;
-  const bundled = useMemo(
-    () => (needsBundledMap ? baseMap.safeParse(bundledMap?.()).data : undefined),
-    [needsBundledMap, bundledMap],
-  );
-  const map = data ?? bundled;
+  const map = enabled ? (data ?? getBundledMap(mapKit)) : undefined;
   return { map, failed: !map && !!error };
 }

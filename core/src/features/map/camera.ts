@@ -66,3 +66,15 @@ export function cameraAround(positions: readonly Position[], viewport: Viewport)
   const zoom = Math.max(MIN_ZOOM, Math.min(BUILDING_ZOOM, Math.log2(scale)));
   return cameraOn(unproject({ x: across.middle, y: down.middle }, 0), zoom, viewport);
 }
+
+/** Returns the visible area plus `margin` points on each side, as west, south, east and north. */
+export function getVisibleBounds(
+  { center, zoom }: Camera,
+  { width, height }: Pick<Viewport, 'width' | 'height'>,
+  margin: number,
+): [number, number, number, number] {
+  const { x, y } = project(center, zoom);
+  const southWest = unproject({ x: x - width / 2 - margin, y: y + height / 2 + margin }, zoom);
+  const northEast = unproject({ x: x + width / 2 + margin, y: y - height / 2 - margin }, zoom);
+  return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
+}

@@ -8,6 +8,8 @@ export interface Instruction {
   move: Move;
   text: string;
   metres: number;
+  /** The building that `text` names. */
+  landmark?: Landmark;
 }
 
 type Landmark = Position & { name: string };
@@ -75,8 +77,16 @@ export function routeInstructions(route: WalkingRoute, landmarks: readonly Landm
   return splitIntoLegs(stretches).map((leg, index) => {
     const { start, stretch, metres } = leg;
     const name = stretch.way?.name;
-    const onto = isSteps(stretch) ? ' and take the steps' : name ? ` ${index === 0 ? 'on' : 'onto'} ${name}` : '';
-    const instruction = (move: Move, text: string): Instruction => ({ move: isSteps(stretch) ? 'steps' : move, text, metres });
+    const onto = isSteps(stretch)
+      ? ' and take the steps'
+      : name
+        ? ` ${index === 0 ? 'on' : 'onto'} ${name}`
+        : '';
+    const instruction = (move: Move, text: string): Instruction => ({
+      move: isSteps(stretch) ? 'steps' : move,
+      text,
+      metres,
+    });
     if (index === 0) {
       const heading = bearing(stretch.from, pointAlong(stretches, start, 1) ?? stretch.to);
       return instruction('start', `Head ${COMPASS.at(Math.round(heading / 45))}${onto}`);
@@ -86,6 +96,15 @@ export function routeInstructions(route: WalkingRoute, landmarks: readonly Landm
     const side = turn > 0 ? 'right' : 'left';
     const landmark = closest(landmarks, (place) => metresBetween(place, stretch.from), LANDMARK_REACH_M);
     const verb = Math.abs(turn) < FULL_TURN_DEGREES ? 'Bear' : 'Turn';
-    return instruction(side, `${verb} ${side}${landmark ? ` at ${landmark.name}` : ''}${onto}`);
+    return {
+      ...instruction(side, `${verb} ${side}${landmark ? ` at ${landmark.name}` : ''}${onto}`),
+      landmark,
+    };
   });
+}
+
+/** Returns the `candidates` that the route's instructions mention, for the map to label. */
+export function findLandmarks<T extends Landmark>(route: WalkingRoute, candidates: readonly T[]): T[] {
+  const mentioned = new Set(routeInstructions(route, candidates).map(({ landmark }) => landmark));
+  return candidates.filter((candidate) => mentioned.has(candidate));
 }

@@ -1,0 +1,55 @@
+import { getTimetable, type ScheduledRoute, type ShuttleStop } from '@campus/core/features/shuttles/contract';
+import { departuresToday, stillToCome } from '@campus/core/features/shuttles/departures';
+import { routeName } from '@campus/core/features/shuttles/route-name';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useCampus, useNow, usePublic } from '../../../data';
+import { useGo, useSetParams } from '../../../shell';
+import { Button, Chips, SheetPanel, Text } from '../../../ui';
+
+const DEPARTURE_COUNT = 3;
+
+function NextDepartures({ route, stop }: { route: ScheduledRoute; stop: ShuttleStop }): ReactNode {
+  const { zone, format } = useCampus();
+  const now = useNow();
+  const days = usePublic(getTimetable, {}).data?.days ?? [];
+  const times = stillToCome(departuresToday(days, route, stop.id, zone, now), now)
+    .slice(0, DEPARTURE_COUNT)
+    .map(({ departsAt, approximate }) => `${approximate ? 'about ' : ''}${format.time(departsAt)}`);
+  return <Text tabular>{times.length > 0 ? `Next: ${times.join(', ')}` : 'No more departures today'}</Text>;
+}
+
+interface RouteSheetProps {
+  route: ScheduledRoute;
+  stop: ShuttleStop | undefined;
+  onClose: () => void;
+}
+
+export function RouteSheet({ route, stop, onClose }: RouteSheetProps): ReactNode {
+  const go = useGo();
+  const setParams = useSetParams<'Map'>();
+  const routes = usePublic(getTimetable, {}).data?.routes ?? [];
+  return (
+    <SheetPanel
+      title={stop?.name ?? routeName(route)}
+      subtitle={stop ? routeName(route) : 'Tap a stop for its next departures'}
+      onClose={onClose}
+    >
+      {stop && <NextDepartures route={route} stop={stop} />}
+      {!stop && routes.length > 1 && (
+        <Chips
+          label="Route"
+          options={routes.map((option) => ({ value: option.id, label: routeName(option) }))}
+          value={route.id}
+          onChange={(id) => setParams({ route: id })}
+        />
+      )}
+      <Button
+        kind="secondary"
+        label="Departure times"
+        icon={Clock}
+        onPress={() => go('Route', { id: route.id, stop: stop?.id })}
+      />
+    </SheetPanel>
+  );
+}

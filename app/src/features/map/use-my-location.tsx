@@ -1,0 +1,41 @@
+import type { Position } from '@campus/core/geo';
+import { useMutation } from '@tanstack/react-query';
+import { useDevice } from '../../data';
+import type { LocationResult } from '../../device/device';
+import type { MapMarker } from '../../device/map-view';
+import { type Action, toast } from '../../ui';
+import { LocationDot } from './view/pins';
+
+interface MyLocation {
+  /** Undefined before the first request and during each request. */
+  result: LocationResult | undefined;
+  isLocating: boolean;
+  /** Requests the permission if necessary, then one fix. */
+  locate: () => Promise<LocationResult>;
+}
+
+/** The position is held in memory only. It is never stored or sent. */
+export function useMyLocation(): MyLocation {
+  const { location } = useDevice();
+  const { data, isPending, mutateAsync } = useMutation({
+    networkMode: 'always',
+    gcTime: 0,
+    mutationFn: () => location.locate().catch((): LocationResult => ({ status: 'unavailable' })),
+  });
+  return { result: data, isLocating: isPending, locate: mutateAsync };
+}
+
+export function useOpenSettingsAction(): Action {
+  const { links } = useDevice();
+  return {
+    label: 'Open settings',
+    async onPress() {
+      const opened = await links.openSettings('app');
+      if (!opened) toast.info("Allow location in this browser's site settings.");
+    },
+  };
+}
+
+export function createLocationMarker(position: Position): MapMarker {
+  return { id: 'my-location', position, content: <LocationDot /> };
+}

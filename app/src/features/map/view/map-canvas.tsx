@@ -1,0 +1,64 @@
+import type { Building } from '@campus/core/features/buildings/contract';
+import type { Viewport } from '@campus/core/features/map/camera';
+import type { BaseMap } from '@campus/core/features/map/contract';
+import { mapColors } from '@campus/core/features/map/map-colors';
+import { baseMapShapes, baseMapSource } from '@campus/core/features/map/map-style';
+import { createOverlaySource, type OverlayLine } from '@campus/core/features/map/overlay-style';
+import type { Position } from '@campus/core/geo';
+import { type ReactNode, useMemo } from 'react';
+import type { MapMarker } from '../../../device/map-view';
+import { useMapView } from '../../../shell';
+import { useTheme } from '../../../ui';
+import { useBuildingMarkers } from './use-building-markers';
+import { useMapCamera } from './use-map-camera';
+
+const CAMERA_ANIMATION_MS = 450;
+
+/** Memoize `buildings`, `lines` and `focus`: a new array clusters, redraws or moves the map again. */
+export interface MapContent {
+  buildings: readonly Building[];
+  selected: Building | undefined;
+  lines: readonly OverlayLine[];
+  /** Drawn above the buildings. */
+  markers: readonly MapMarker[];
+  /** The positions to keep in view. */
+  focus: readonly Position[];
+  onSelectBuilding?: (building: Building) => void;
+  onPress?: () => void;
+  onFail: () => void;
+}
+
+export function MapCanvas(props: MapContent & { map: BaseMap; viewport: Viewport }): ReactNode {
+  const { map, viewport, buildings, selected, lines, markers, focus, onSelectBuilding, onPress, onFail } =
+    props;
+  const { View: MapView } = useMapView();
+  const { dark, colors, reducedMotion } = useTheme();
+  const camera = useMapCamera(focus, viewport);
+
+  const baseSource = useMemo(() => baseMapSource(baseMapShapes(map), mapColors(dark)), [map, dark]);
+  const sources = useMemo(
+    () => [baseSource, createOverlaySource(lines, colors.card)],
+    [baseSource, lines, colors],
+  );
+  const buildingMarkers = useBuildingMarkers({
+    buildings,
+    selected,
+    viewport,
+    camera: camera.current,
+    onSelectBuilding,
+    onExpandCluster: camera.moveTo,
+  });
+
+  return (
+    <MapView
+      background={mapColors(dark).land}
+      sources={sources}
+      markers={[...buildingMarkers, ...markers]}
+      camera={camera.target}
+      moveMilliseconds={reducedMotion ? 0 : CAMERA_ANIMATION_MS}
+      onCameraChange={camera.setCurrent}
+      onPress={() => onPress?.()}
+      onFail={onFail}
+    />
+  );
+}

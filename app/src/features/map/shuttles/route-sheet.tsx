@@ -1,6 +1,7 @@
 import { getTimetable, type ScheduledRoute, type ShuttleStop } from '@campus/core/features/shuttles/contract';
-import { departuresToday, stillToCome } from '@campus/core/features/shuttles/departures';
-import { routeName } from '@campus/core/features/shuttles/route-name';
+import { listRemainingDepartures } from '@campus/core/features/shuttles/departures';
+import { getRouteName } from '@campus/core/features/shuttles/route-name';
+import { describeDepartureTime, NO_MORE_DEPARTURES } from '@campus/core/features/shuttles/wording';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useCampus, useNow, usePublic } from '../../../data';
@@ -13,10 +14,10 @@ function NextDepartures({ route, stop }: { route: ScheduledRoute; stop: ShuttleS
   const { zone, format } = useCampus();
   const now = useNow();
   const days = usePublic(getTimetable, {}).data?.days ?? [];
-  const times = stillToCome(departuresToday(days, route, stop.id, zone, now), now)
+  const times = listRemainingDepartures({ days, routes: [route] }, stop.id, zone, now)
     .slice(0, DEPARTURE_COUNT)
-    .map(({ departsAt, approximate }) => `${approximate ? 'about ' : ''}${format.time(departsAt)}`);
-  return <Text tabular>{times.length > 0 ? `Next: ${times.join(', ')}` : 'No more departures today'}</Text>;
+    .map((departure) => describeDepartureTime(departure, format));
+  return <Text tabular>{times.length > 0 ? `Next: ${times.join(', ')}` : NO_MORE_DEPARTURES}</Text>;
 }
 
 interface RouteSheetProps {
@@ -31,15 +32,15 @@ export function RouteSheet({ route, stop, onClose }: RouteSheetProps): ReactNode
   const routes = usePublic(getTimetable, {}).data?.routes ?? [];
   return (
     <SheetPanel
-      title={stop?.name ?? routeName(route)}
-      subtitle={stop ? routeName(route) : 'Tap a stop for its next departures'}
+      title={stop?.name ?? getRouteName(route)}
+      subtitle={stop ? getRouteName(route) : 'Tap a stop for its next departures'}
       onClose={onClose}
     >
       {stop && <NextDepartures route={route} stop={stop} />}
       {!stop && routes.length > 1 && (
         <Chips
           label="Route"
-          options={routes.map((option) => ({ value: option.id, label: routeName(option) }))}
+          options={routes.map((option) => ({ value: option.id, label: getRouteName(option) }))}
           value={route.id}
           onChange={(id) => setParams({ route: id })}
         />

@@ -4,6 +4,7 @@ import type { Migration } from 'kysely';
 import type { WithStore } from './cli/open-store';
 import type { StoredContent } from './content/stored-content';
 import type { Context } from './context';
+import type { Db } from './db/database';
 import type { Viewer } from './http/gate';
 import type { Route } from './http/route';
 import type { ImportKind } from './imports/import-kind';
@@ -24,4 +25,6 @@ export interface Feature {
   findings?: (context: Context) => Promise<Finding[]>;
   /** What the feature stores about one person, by heading, for their download. */
   personalData?: (context: Context, viewer: Viewer) => Promise<Record<string, unknown>>;
+  /** Deletes personal rows that have no cascading foreign key to `users`. Runs in the deletion's transaction. */
+  erasePersonalData?: (transaction: Db, user: Pick<Viewer, 'universityId'>) => Promise<unknown>;
 }

@@ -5,6 +5,8 @@ import type { Settings } from '../settings';
 import { notFound, sendError } from './errors';
 
 const BODY_LIMIT_BYTES = 1024 * 1024;
+// Bounds the time to receive a request. It must cover the largest upload on a slow connection.
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
 // Safe by default: a reply that may be cached, or that is a page, replaces the header concerned.
 const defaultHeaders = {
@@ -25,6 +27,7 @@ export async function createHttp(settings: Settings): Promise<FastifyInstance> {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { maxParamLength: 600 },
     frameworkErrors: sendError,
   });

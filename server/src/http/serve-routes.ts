@@ -5,6 +5,7 @@ import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { notFound } from './errors';
 import { admit, type Gate } from './gate';
+import { readRawInput } from './raw-input';
 import type { Route } from './route';
 import { validate } from './validate';
 
@@ -60,10 +61,7 @@ export async function serveRoutes(
           await limitUser(request, reply);
         }
         if (limitAddress) await limitAddress(request, reply);
-        const input = validate(
-          endpoint.input,
-          Object.assign({}, request.query, request.body, request.params),
-        );
+        const input = validate(endpoint.input, readRawInput(request));
         return handle({ input, request, reply, ...caller });
       },
     });

@@ -60,7 +60,12 @@ export function mailerFromSettings(environment: Environment): SmtpMailer | null 
   return {
     async send({ to, subject, text }) {
       // As text, the address would be read as a list.
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      await transport
+        .sendMail({ from, to: { name: '', address: to }, subject, text })
+        .catch((error: Error) => {
+          // Callers log this error, and an SMTP rejection quotes the recipient's address.
+          throw new Error(`SMTP delivery failed: ${error.message.replaceAll(to, '[recipient]')}`);
+        });
     },
     async check() {
       await transport.verify().catch((error: Error) => {

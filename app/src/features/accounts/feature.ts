@@ -1,3 +1,4 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { AppFeature } from '../../shell/feature';
 
 declare module '../../shell/feature' {
@@ -6,4 +7,14 @@ declare module '../../shell/feature' {
   }
 }
 
-export const accounts: AppFeature = {};
+export const accounts: AppFeature = {
+  screens: {
+    Account: {
+      path: 'account',
+      title: 'Account',
+      access: 'signed-in',
+      load: async () => (await import('./account-screen')).AccountScreen,
+    },
+  },
+  menu: [{ screen: 'Account', icon: UserRound, group: 'settings' }],
+};

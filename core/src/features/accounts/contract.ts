@@ -45,7 +45,7 @@ export const deleteAccount = endpoint({
 export const requestMyData = endpoint({
   method: 'POST',
   path: '/me/data',
-  summary: 'A ticket with which a browser can download the data once, within two minutes',
+  summary: 'A ticket with which a browser can download the data within two minutes',
   access: 'signed-in',
   input: nothing,
   output: z.object({ ticket: z.string() }),

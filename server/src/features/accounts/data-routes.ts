@@ -20,14 +20,14 @@ export async function accountData({ db }: Context, { userId }: Viewer): Promise<
   };
 }
 
-async function redeemTicket({ db, clock }: Context, ticket: string): Promise<Viewer> {
+/** A ticket is reusable until it expires, because a phone's download manager may request the URL again. */
+async function findTicketOwner({ db, clock }: Context, ticket: string): Promise<Viewer> {
   const { id, userId } = await db
-    .deleteFrom('dataTickets')
-    .using('sessions')
-    .whereRef('sessions.id', '=', 'sessionId')
+    .selectFrom('dataTickets')
+    .innerJoin('sessions', 'sessions.id', 'sessionId')
     .where('ticketHash', '=', digest(ticket))
     .where('dataTickets.expiresAt', '>', new Date(clock.now()))
-    .returning(['sessions.id', 'sessions.userId'])
+    .select(['sessions.id', 'sessions.userId'])
     .executeTakeFirstOrThrow(
       () => new ApiError('not_found', 'This link has expired. Ask for your data again in the app.'),
     );
@@ -53,7 +53,7 @@ export function dataRoutes(context: Context): Route[] {
       return { ticket };
     }),
     route(downloadMyData, async ({ input, reply }) => {
-      const viewer = await redeemTicket(context, input.ticket);
+      const viewer = await findTicketOwner(context, input.ticket);
       const data = {};
       for (const { personalData } of features) Object.assign(data, await personalData?.(context, viewer));
       reply.header('content-disposition', 'attachment; filename="my-campus-data.json"');

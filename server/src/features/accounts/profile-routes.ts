@@ -1,7 +1,7 @@
 import { deleteAccount, getProfile, updateProfile } from '@campus/core/features/accounts/contract';
 import type { Context } from '../../context';
 import { route, type Route } from '../../http/route';
-import { endSessions } from './sessions';
+import { eraseAccount } from './erase-account';
 import { profileOf, userById } from './users';
 
 export function profileRoutes(context: Context): Route[] {
@@ -14,9 +14,7 @@ export function profileRoutes(context: Context): Route[] {
       return profileOf(await userById(db, viewer.userId));
     }),
     route(deleteAccount, async ({ viewer }) => {
-      await endSessions(context, 'userId', viewer.userId);
-      // Each feature's personal rows refer to the user, and go with it.
-      await db.deleteFrom('users').where('id', '=', viewer.userId).execute();
+      await eraseAccount(context, viewer.userId);
       return {};
     }),
   ];

@@ -11,5 +11,14 @@ export const grants: Feature = {
   routes: (context) => [...grantRoutes(context), ...emailCodeRoutes(context)],
   jobs: [eraseEmailCodes],
   commands: addGrantCommand,
-  personalData: async ({ db }, viewer) => ({ consoleAccess: await editorOf(db, viewer) }),
+  personalData: async ({ db }, viewer) => ({
+    consoleAccess: await editorOf(db, viewer),
+    consoleAccessChanges: await db
+      .selectFrom('grantChanges')
+      .select(['name', 'admin', 'areas', 'updatedAt'])
+      .where('kind', '=', 'university')
+      .where('login', '=', viewer.universityId)
+      .orderBy('position')
+      .execute(),
+  }),
 };

@@ -11,7 +11,8 @@ import type { Context } from '../../context';
 import { notFound } from '../../http/errors';
 import { route, type Route } from '../../http/route';
 import type { Mail } from '../../services/mailer';
-import { editorOf, grantNamesUser } from './editors';
+import { eraseAccount } from '../accounts/erase-account';
+import { editorOf, EMAIL_ISSUER, grantNamesUser } from './editors';
 import { setGrant } from './set-grant';
 import type { GrantRow } from './tables';
 
@@ -21,13 +22,23 @@ const asChange = (row: GrantRow): GrantChange => ({ ...row, updatedAt: row.updat
 
 function invitation({ campus, settings }: Context, { login, areas }: GrantFields, from: string): Mail {
   return {
-    to: login,
+    to: login.toLowerCase(),
     subject: `You can now edit the ${campus.profile.shortName} app`,
     text: [
       `${from} has invited you to keep these parts of the ${campus.profile.name} app up to date: ${areas.join(', ')}.`,
       `Open ${settings.PUBLIC_URL}/console/ and ask for a code with this e-mail address. You need no password.`,
     ].join('\n\n'),
   };
+}
+
+/** An outside editor's account exists only for their grant. */
+async function eraseOutsideAccount(context: Context, email: string): Promise<void> {
+  const user = await context.db
+    .selectFrom('users')
+    .select('id')
+    .where((row) => row.and({ issuer: EMAIL_ISSUER, subject: email }))
+    .executeTakeFirst();
+  if (user) await eraseAccount(context, user.id);
 }
 
 export function grantRoutes(context: Context): Route[] {
@@ -75,6 +86,7 @@ export function grantRoutes(context: Context): Route[] {
         .where('id', '=', id)
         .executeTakeFirstOrThrow(notFound);
       await setGrant(context, { ...grant, admin: false, areas: [] }, { by: editor.name, replaces: id });
+      if (grant.kind === 'outside') await eraseOutsideAccount(context, grant.login);
       return {};
     }),
   ];

@@ -80,7 +80,7 @@ export function identityOf(
     staff: settings.SIGN_ON_STAFF_VALUES,
     alumni: settings.SIGN_ON_ALUMNI_VALUES,
   };
-  const [universityId = null] = claimValues(claims, settings.SIGN_ON_ID_CLAIM).map(unscoped);
+  const [universityId = null] = claimValues(claims, settings.SIGN_ON_ID_CLAIM).map(unscoped).filter(Boolean);
   const [email = null] = claimValues(claims, settings.SIGN_ON_EMAIL_CLAIM);
   const [name] = claimValues(claims, settings.SIGN_ON_NAME_CLAIM);
   return {

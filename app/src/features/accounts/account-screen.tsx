@@ -1,0 +1,36 @@
+import type { Role } from '@campus/core/access';
+import type { ReactNode } from 'react';
+import { useSession } from '../../session';
+import { Avatar, Card, Row, Screen, Section, Text } from '../../ui';
+import { DeleteAccountRow } from './delete-account-row';
+import { DownloadDataRow } from './download-data-row';
+
+const roleLabels: Record<Role, string> = { student: 'Student', staff: 'Faculty/Staff', alumni: 'Alumni' };
+
+export function AccountScreen(): ReactNode {
+  const { profile } = useSession();
+  if (!profile) return null;
+
+  return (
+    <Screen>
+      <Card>
+        <Row
+          leading={<Avatar name={profile.displayName} size={48} />}
+          title={profile.displayName}
+          detail={profile.roles.map((role) => roleLabels[role]).join(' · ')}
+        />
+        {!!profile.universityId && <Row title="University ID" detail={profile.universityId} />}
+        {!!profile.email && <Row title="E-mail" detail={profile.email} />}
+      </Card>
+      <Text kind="detail" tone="muted">
+        These come from your university account, and are updated each time you sign in.
+      </Text>
+      <Section title="Your data">
+        <Card>
+          <DownloadDataRow />
+          <DeleteAccountRow />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

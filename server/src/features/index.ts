@@ -25,6 +25,7 @@ import { reminders } from './reminders/feature';
 import { resources } from './resources/feature';
 import { rewards } from './rewards/feature';
 import { schedule } from './schedule/feature';
+import { setup } from './setup/feature';
 import { shuttles } from './shuttles/feature';
 import { uploads } from './uploads/feature';
 import { waitlists } from './waitlists/feature';
@@ -61,4 +62,5 @@ export const features: readonly Feature[] = [
   crashes,
   webApp,
   phoneApp,
+  setup,
 ];

@@ -5,6 +5,10 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** The body, for an endpoint that takes a file. */
   file?: Blob;
+  /** Extra request headers, such as `if-none-match`. */
+  headers?: Record<string, string>;
+  /** Called before the response body is read. */
+  onResponse?: (response: Response) => void;
 }
 
 /** Calls an endpoint. It rejects with an `ApiError` or an `UnreachableError`. */
@@ -41,12 +45,27 @@ export function pathOf<E extends Endpoint>(endpoint: E, input: Input<E>): string
   return query.length > 0 ? `${path}?${query.join('&')}` : path;
 }
 
-function requestOf(endpoint: Endpoint, input: object, { signal, file }: CallOptions): ApiRequest {
+function buildRequest(
+  endpoint: Endpoint,
+  input: object,
+  { signal, file, headers = {} }: CallOptions,
+): ApiRequest {
   const { method } = endpoint;
-  if (hasJsonBody(endpoint)) {
-    return { method, signal, headers: { 'content-type': 'application/json' }, body: JSON.stringify(input) };
-  }
-  return { method, signal, headers: file ? { 'content-type': 'application/octet-stream' } : {}, body: file };
+  if (hasJsonBody(endpoint))
+    return {
+      method,
+      signal,
+      headers: { ...headers, 'content-type': 'application/json' },
+      body: JSON.stringify(input),
+    };
+  if (file)
+    return {
+      method,
+      signal,
+      headers: { ...headers, 'content-type': 'application/octet-stream' },
+      body: file,
+    };
+  return { method, signal, headers, body: undefined };
 }
 
 async function readReply(endpoint: Endpoint, response: Response): Promise<unknown> {
@@ -58,7 +77,8 @@ async function readReply(endpoint: Endpoint, response: Response): Promise<unknow
 export function createClient(send: Transport): Client {
   return async <E extends Endpoint>(endpoint: E, input: Input<E>, options: CallOptions = {}) => {
     try {
-      const response = await send(pathOf(endpoint, input), requestOf(endpoint, input, options), endpoint);
+      const response = await send(pathOf(endpoint, input), buildRequest(endpoint, input, options), endpoint);
+      options.onResponse?.(response);
       return (await readReply(endpoint, response)) as Output<E>;
     } catch (error) {
       throw error instanceof ApiError || error instanceof UnreachableError

@@ -38,7 +38,8 @@ export const sampleSections: SampleSection[] = [
     instructor: 'Amara Osei',
     meetings: [
       ['TR', '9:30 AM - 10:45 AM', 'SCI 101'],
-      ['W', '2:00 PM - 4:50 PM', 'SCI 318'],
+      // Ends five minutes before MUS 118 starts across campus, to show the short-gap warning.
+      ['M', '2:00 PM - 4:25 PM', 'SCI 318'],
     ],
     students: ['student'],
   },

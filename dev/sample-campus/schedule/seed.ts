@@ -24,7 +24,10 @@ function classRows(term: SampleTerm): string[][] {
 function enrollmentRows(term: SampleTerm): string[][] {
   return sampleSections.flatMap(({ crn, students, teachers = [] }) =>
     [...students, ...teachers].map((person) => [
-      sampleAccounts[person].universityId, term.code, crn, teachers.includes(person) ? 'instructor' : 'student',
+      sampleAccounts[person].universityId,
+      term.code,
+      crn,
+      teachers.includes(person) ? 'instructor' : 'student',
     ]),
   );
 }
@@ -35,6 +38,24 @@ function waitlistRows(term: SampleTerm, today: IsoDate): string[][] {
     [universityId, term.code, '20071', 'student', 'offered', '', `${addDays(today, 2)} 17:00`],
     [universityId, term.code, '20688', 'student', 'waitlisted', '3'],
   ];
+}
+
+/** Moves the next Thursday meeting of HIST 212. No sample account teaches it, so no user's change is overwritten. */
+async function seedClassChange({ db }: Context, today: IsoDate): Promise<void> {
+  const thursday = addDays(mondayOf(today), 3);
+  const date = thursday > today ? thursday : addDays(thursday, 7);
+  await db
+    .insertInto('classChanges')
+    .values({
+      term: sampleTermOn(date).code,
+      section: '20760',
+      date,
+      startTime: '13:30',
+      note: "We're visiting the textiles gallery.",
+      movedTo: { date, startTime: '13:30', endTime: '14:45', location: 'ART 210' },
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 export async function seedSchedule(context: Context): Promise<void> {
@@ -50,4 +71,5 @@ export async function seedSchedule(context: Context): Promise<void> {
     ...terms.flatMap(enrollmentRows),
     ...waitlistRows(term, today),
   ]);
+  await seedClassChange(context, today);
 }

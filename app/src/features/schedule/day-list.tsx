@@ -2,15 +2,18 @@ import { HOUR, instantOf, type IsoDate } from '@campus/core/campus-time';
 import { isChangeable } from '@campus/core/features/class-changes/rules';
 import { type ClassDay, type ClassSession, isActiveSession } from '@campus/core/features/schedule/class-days';
 import type { Schedule } from '@campus/core/features/schedule/contract';
+import { planWalkFromPreviousSession } from '@campus/core/features/schedule/leave-by';
 import { findNextClass } from '@campus/core/features/schedule/next-class';
-import { formatCountdown } from '@campus/core/features/schedule/wording';
+import { describeWalk, formatCountdown } from '@campus/core/features/schedule/wording';
 import Coffee from 'lucide-react-native/icons/coffee';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useCampus, useNow } from '../../data';
 import { Card, EmptyState, IconButton } from '../../ui';
 import { ChangeClassSheet } from '../class-changes/change-class-sheet';
 import { type BadgeProps, SessionRow } from './session-row';
+import { useWalkMinutes } from './use-walk-minutes';
 
 interface DayListProps {
   schedule: Schedule;
@@ -39,6 +42,7 @@ export function DayList(props: DayListProps): ReactNode {
   const { schedule, day } = props;
   const { zone } = useCampus();
   const now = useNow();
+  const getWalkMinutes = useWalkMinutes();
   const [editedSession, setEditedSession] = useState<ClassSession>();
   const hasStudentRole = schedule.courses.some(({ role }) => role === 'student');
 
@@ -49,6 +53,9 @@ export function DayList(props: DayListProps): ReactNode {
     if (!isActiveSession(session) || session.startsAt <= now) return badges;
     if (session.startsAt <= now + HOUR)
       badges.push({ label: `Starts ${formatCountdown(session.startsAt, now)}` });
+    const plan = planWalkFromPreviousSession(day, session, getWalkMinutes);
+    if (plan && plan.shortGapMinutes !== null)
+      badges.push({ label: describeWalk(plan), tone: 'warning', icon: Footprints });
     return badges;
   }
 
@@ -60,6 +67,7 @@ export function DayList(props: DayListProps): ReactNode {
           <SessionRow
             key={session.id}
             session={session}
+            showsCode
             extraBadges={getBadges(session)}
             action={
               session.course.role === 'instructor' &&

@@ -1,5 +1,5 @@
 import type { AcademicDate } from '@campus/core/features/schedule/contract';
-import { describeException } from '@campus/core/features/schedule/wording';
+import { describeException, formatDateRange } from '@campus/core/features/schedule/wording';
 import type { ReactNode } from 'react';
 import { useCampus, useNow } from '../../data';
 import { Banner } from '../../ui';
@@ -9,9 +9,7 @@ export function ExceptionBanner({ exception }: { exception: AcademicDate }): Rea
   const { format } = useCampus();
   const now = useNow();
   const dates =
-    startDate === endDate
-      ? format.day(startDate, now, 'long')
-      : `${format.date(startDate)} to ${format.date(endDate)}`;
+    startDate === endDate ? format.day(startDate, now, 'long') : formatDateRange(exception, format, 'short');
   return (
     <Banner
       tone={kind === 'closure' ? 'warning' : 'brand'}

@@ -1,5 +1,6 @@
 import { getMySchedule } from '@campus/core/features/schedule/contract';
 import type { AppFeature } from '../../shell/feature';
+import { ClassReminders, syncClassReminders } from './class-reminders';
 import { ClassesCard } from './classes-card';
 
 declare module '../../shell/feature' {
@@ -20,4 +21,10 @@ export const schedule: AppFeature = {
   cards: [{ id: 'classes', title: 'Classes', access: 'member', Card: ClassesCard }],
   offline: [getMySchedule],
   keptUntilSignOut: [getMySchedule],
+  notificationSettings: {
+    access: 'member',
+    load: async () => (await import('./reminder-settings')).ReminderSettings,
+  },
+  Background: ClassReminders,
+  backgroundWork: syncClassReminders,
 };

@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCampus, useNow } from '../../data';
 import { useGo } from '../../shell';
 import { Badge, Icon, Inline, radius, space, Stack, Tappable, Text } from '../../ui';
+import { LeaveByFooter } from './leave-by-footer';
 import { usePanelColors } from './use-panel-colors';
 
 function useHeadline({ date, startsAt, endsAt }: ClassSession): { heading: string; timing: string } {
@@ -70,6 +71,7 @@ export function NextClassPanel({ next }: { next: NextClass }): ReactNode {
           </Text>
         )}
       </Tappable>
+      {!!buildingId && <LeaveByFooter next={next} buildingId={buildingId} />}
     </View>
   );
 }

@@ -15,6 +15,7 @@ interface SessionRowProps {
   session: ClassSession;
   /** Shows the weekday and start time instead of the start and end times. */
   showsWeekday?: boolean;
+  showsCode?: boolean;
   extraBadges?: BadgeProps[];
   action?: ReactNode;
 }
@@ -54,7 +55,13 @@ function TimeColumn({ session, showsWeekday }: SessionRowProps): ReactNode {
   );
 }
 
-export function SessionRow({ session, showsWeekday, extraBadges = [], action }: SessionRowProps): ReactNode {
+export function SessionRow({
+  session,
+  showsWeekday,
+  showsCode,
+  extraBadges = [],
+  action,
+}: SessionRowProps): ReactNode {
   const { course, buildingId, status, note, startsAt, endsAt } = session;
   const { format } = useCampus();
   const now = useNow();
@@ -66,12 +73,15 @@ export function SessionRow({ session, showsWeekday, extraBadges = [], action }: 
   return (
     <Row
       title={course.title}
-      detail={`${course.code} · ${describePlace(session)}`}
+      detail={showsCode ? course.code : undefined}
       label={[getSessionLabel(session, format), ...badges.map(({ label }) => label)].join(', ')}
       leading={<TimeColumn session={session} showsWeekday={showsWeekday} />}
       action={action}
       onPress={buildingId ? () => go('Building', { id: buildingId }) : undefined}
     >
+      <Text kind="detail" tone={showsCode ? 'text' : 'muted'}>
+        {describePlace(session)}
+      </Text>
       {(status !== 'as-usual' || badges.length > 0) && (
         <Inline gap="xs" wrap style={styles.badges}>
           {status !== 'as-usual' && (

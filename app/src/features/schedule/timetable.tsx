@@ -8,11 +8,13 @@ import {
 import type { Schedule } from '@campus/core/features/schedule/contract';
 import type { ReactNode } from 'react';
 import { useCampus, useNow, usePreference } from '../../data';
-import { useGo } from '../../shell';
+import { NotificationBanner, useGo } from '../../shell';
 import { type Option, Segments } from '../../ui';
+import { classRemindersPreference } from './class-reminders';
 import { DayList } from './day-list';
 import { DayStrip } from './day-strip';
 import { ExceptionBanner } from './exception-banner';
+import { ReminderSettings } from './reminder-settings';
 import { UntimedCourses } from './untimed-courses';
 import { scheduleViewPreference } from './view-preference';
 import { WeekGrid } from './week-grid';
@@ -33,6 +35,7 @@ export function Timetable({ schedule, date, onSelectDate }: TimetableProps): Rea
   const { zone } = useCampus();
   const today = dateAt(zone, useNow());
   const [view, setView] = usePreference(scheduleViewPreference);
+  const [hasReminders] = usePreference(classRemindersPreference);
   const go = useGo();
   const day = getClassDay(schedule, date, zone);
   const week = listClassDays(schedule, mondayOf(date), addDays(mondayOf(date), 6), zone);
@@ -60,6 +63,8 @@ export function Timetable({ schedule, date, onSelectDate }: TimetableProps): Rea
         <WeekGrid week={week} onPress={openSession} />
       )}
       <UntimedCourses courses={listUntimedCourses(schedule, date)} />
+      <ReminderSettings />
+      {hasReminders && <NotificationBanner />}
     </>
   );
 }

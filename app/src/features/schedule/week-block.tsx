@@ -14,26 +14,14 @@ const stripDayPeriod = (time: string): string => /\d+\D\d+/.exec(time)?.[0] ?? t
 /** Turns "MATH221" into "MATH 221", so that a narrow block wraps it before the number. */
 const addWrapPoint = (code: string): string => code.replace(/^([A-Z]+)(?=\d)/i, '$1 ');
 
-interface WeekBlockProps {
-  session: ClassSession;
-  /** The number of text lines that fit in the block's height. */
-  lineCount: number;
-  onPress: () => void;
-}
-
-/** Always shows the code, time and status. The room, and on wide screens the title, are added if they fit. */
-export function WeekBlock({ session, lineCount, onPress }: WeekBlockProps): ReactNode {
+/** Shows the code and time, then each of status, room and title that fits in the block's height. */
+export function WeekBlock({ session, onPress }: { session: ClassSession; onPress: () => void }): ReactNode {
   const { code, title } = session.course;
   const { format } = useCampus();
   const colors = useColors();
   const isWide = useIsWide();
   const tone = statusTones[session.status];
   const statusLabel = statusLabels[session.status];
-  // In a phone's narrow column, the code and the room each wrap onto two lines.
-  const linesPerField = isWide || statusLabel ? 1 : 2;
-  const requiredLines = linesPerField + (statusLabel ? 2 : 1);
-  const showsRoom = isActiveSession(session) && lineCount >= requiredLines + linesPerField;
-  const titleLines = isWide ? lineCount - requiredLines - linesPerField : 0;
   return (
     <Tappable
       label={getSessionLabel(session, format)}
@@ -48,27 +36,27 @@ export function WeekBlock({ session, lineCount, onPress }: WeekBlockProps): Reac
         kind="caption"
         tone={tone}
         bold
-        lines={linesPerField}
-        style={[styles.code, !isActiveSession(session) && styles.strikethrough]}
+        lines={statusLabel ? 1 : 2}
+        style={[styles.field, !isActiveSession(session) && styles.strikethrough]}
       >
         {isWide ? code : addWrapPoint(code)}
       </Text>
-      {titleLines > 0 && (
-        <Text kind="caption" lines={titleLines}>
-          {title}
-        </Text>
-      )}
-      <Text kind="caption" lines={1}>
+      <Text kind="caption" lines={1} style={styles.field}>
         {isWide ? describeHours(session, format) : stripDayPeriod(format.clockTime(session.startTime))}
       </Text>
       {!!statusLabel && (
-        <Text kind="caption" tone={tone} lines={1}>
+        <Text kind="caption" tone={tone} lines={1} style={styles.field}>
           {statusLabel}
         </Text>
       )}
-      {showsRoom && (
-        <Text kind="caption" tone={statusLabel ? 'text' : 'muted'} lines={linesPerField} style={styles.code}>
+      {isActiveSession(session) && (
+        <Text kind="caption" tone={statusLabel ? 'text' : 'muted'} lines={2} style={styles.field}>
           {formatRoomCode(session)}
+        </Text>
+      )}
+      {isWide && (
+        <Text kind="caption" lines={2} style={styles.field}>
+          {title}
         </Text>
       )}
     </Tappable>
@@ -78,6 +66,9 @@ export function WeekBlock({ session, lineCount, onPress }: WeekBlockProps): Reac
 const styles = StyleSheet.create({
   block: {
     flex: 1,
+    // A field that doesn't fit wraps into a second, clipped column, so no line of text is cut in half.
+    flexWrap: 'wrap',
+    columnGap: space.lg,
     overflow: 'hidden',
     borderLeftWidth: 3,
     borderRadius: radius.small - 2,
@@ -85,6 +76,6 @@ const styles = StyleSheet.create({
     paddingTop: 2,
   },
   wideBlock: { paddingLeft: space.sm, paddingRight: space.xs },
-  code: { letterSpacing: -0.3 },
+  field: { width: '100%', flexShrink: 0, letterSpacing: -0.3 },
   strikethrough: { textDecorationLine: 'line-through' },
 });

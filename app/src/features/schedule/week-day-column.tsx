@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { useCampus, useNow } from '../../data';
-import { space, useColors } from '../../ui';
+import { useColors } from '../../ui';
 import { WeekBlock } from './week-block';
 import { getDayWidthStyle, type WeekMetrics } from './week-metrics';
 
@@ -52,11 +52,7 @@ export function WeekDayColumn({ day, metrics, onPress }: WeekDayColumnProps): Re
               { top, height, left: `${(100 * column) / columns}%`, width: `${100 / columns}%` },
             ]}
           >
-            <WeekBlock
-              session={session}
-              lineCount={Math.floor((height - space.xs) / metrics.lineHeight)}
-              onPress={() => onPress(session)}
-            />
+            <WeekBlock session={session} onPress={() => onPress(session)} />
           </View>
         );
       })}

@@ -1,8 +1,25 @@
-import type { CampusFormat } from '../../campus-format';
-import { addDays, type Instant, MINUTE, mondayOf } from '../../campus-time';
+import type { CampusFormat, DateStyle } from '../../campus-format';
+import { addDays, type Instant, type IsoDate, MINUTE } from '../../campus-time';
 import type { ClassSession } from './class-days';
 import type { AcademicDate, ClassPlace, ClassSlot } from './contract';
 import type { WalkPlan } from './leave-by';
+
+const REFERENCE_MONDAY = '2024-01-01';
+
+/** `weekday` is 1 for Monday to 7 for Sunday. */
+export function formatWeekday(weekday: number, format: CampusFormat, style: DateStyle = 'weekday'): string {
+  return format.date(addDays(REFERENCE_MONDAY, weekday - 1), style);
+}
+
+/** A null `endDate` means a single day. */
+export function formatDateRange(
+  { startDate, endDate }: { startDate: IsoDate; endDate: IsoDate | null },
+  format: CampusFormat,
+  style: DateStyle,
+): string {
+  const start = format.date(startDate, style);
+  return endDate && endDate !== startDate ? `${start} to ${format.date(endDate, style)}` : start;
+}
 
 export function describePlace({ buildingName, room }: ClassPlace): string {
   return [buildingName, room].filter(Boolean).join(' ') || 'Room to be announced';
@@ -13,7 +30,10 @@ export function formatRoomCode({ buildingCode, buildingName, room }: ClassPlace)
   return [buildingCode || buildingName, room].filter(Boolean).join(' ');
 }
 
-export function describeHours({ startTime, endTime }: ClassSlot, format: CampusFormat): string {
+export function describeHours(
+  { startTime, endTime }: Pick<ClassSlot, 'startTime' | 'endTime'>,
+  format: CampusFormat,
+): string {
   return `${format.clockTime(startTime)} – ${format.clockTime(endTime)}`;
 }
 
@@ -39,11 +59,11 @@ export function describeStatus(session: ClassSession, format: CampusFormat): str
 }
 
 export function describeException(
-  { kind, name, startDate, followsWeekday }: AcademicDate,
+  { kind, name, followsWeekday }: AcademicDate,
   format: CampusFormat,
 ): string {
   if (kind === 'swap' && followsWeekday)
-    return `Follows ${format.date(addDays(mondayOf(startDate), followsWeekday - 1), 'weekday')}'s timetable`;
+    return `Follows ${formatWeekday(followsWeekday, format)}'s timetable`;
   return kind === 'closure' ? `Classes cancelled: ${name}` : `No classes: ${name}`;
 }
 

@@ -2,7 +2,7 @@ import { weekdayOf } from '@campus/core/campus-time';
 import { faultOfDates } from '@campus/core/features/schedule/content';
 import type { Reading } from '../../../imports/reading';
 import { text } from '../../../imports/table/cells';
-import { expected, optional, type RowOf } from '../../../imports/table/columns';
+import { type CellReader, expected, optional, type RowOf } from '../../../imports/table/columns';
 import { date } from '../../../imports/table/date-cells';
 import { missingColumns, readTable, type Table } from '../../../imports/table/read-table';
 import { isOnline } from '../class-places';
@@ -13,22 +13,47 @@ import { sectionColumns, textUpTo } from './section-columns';
 const MOST_MEETINGS = 200;
 const CANCELLED = /^(cancel|x$)/i;
 
+const readLocationText = textUpTo(120);
+
+/** Reads "TBA" as empty, but keeps "Online", which marks the section as online. */
+const readLocation: CellReader<string | null> = (cell) =>
+  isOnline(cell) ? readLocationText(cell) : unlessTba(readLocationText)(cell);
+
 export const classColumns = {
   ...sectionColumns,
   code: optional(['Course', 'Course code', 'Class code'], textUpTo(40), 'CS 240'),
   subject: optional(['Subject', 'Subject code', 'Subj'], textUpTo(100)),
-  number: optional(['Course number', 'Catalog nbr', 'Catalog number', 'Catalog', 'Crse', 'Number'], textUpTo(20)),
-  title: expected(['Title', 'Course title', 'Class title', 'Course name', 'Descr', 'Name'], textUpTo(200), 'Data Structures'),
-  days: expected(['Days', 'Meeting days', 'Days of week', 'Day', 'Weekday', 'Pattern'], unlessTba(weekdays), 'MWF'),
-  times: optional(['Times', 'Time', 'Meeting times', 'Meeting time'], unlessTba(timeRange), '9:00 AM - 9:50 AM'),
+  number: optional(
+    ['Course number', 'Catalog nbr', 'Catalog number', 'Catalog', 'Crse', 'Number'],
+    textUpTo(20),
+  ),
+  title: expected(
+    ['Title', 'Course title', 'Class title', 'Course name', 'Descr', 'Name'],
+    textUpTo(200),
+    'Data Structures',
+  ),
+  days: expected(
+    ['Days', 'Meeting days', 'Days of week', 'Day', 'Weekday', 'Pattern'],
+    unlessTba(weekdays),
+    'MWF',
+  ),
+  times: optional(
+    ['Times', 'Time', 'Meeting times', 'Meeting time'],
+    unlessTba(timeRange),
+    '9:00 AM - 9:50 AM',
+  ),
   startTime: optional(['Start time', 'Begin time', 'Mtg start', 'Start', 'Begin'], unlessTba(classTime)),
   endTime: optional(['End time', 'Mtg end', 'End'], unlessTba(classTime)),
-  location: optional(['Location', 'Facility', 'Facil ID', 'Where'], unlessTba(textUpTo(120)), 'ENG 204'),
-  building: optional(['Building', 'Building code', 'Bldg'], unlessTba(textUpTo(120))),
-  room: optional(['Room', 'Room number'], unlessTba(textUpTo(120))),
+  location: optional(['Location', 'Facility', 'Facil ID', 'Where'], readLocation, 'ENG 204'),
+  building: optional(['Building', 'Building code', 'Bldg'], readLocation),
+  room: optional(['Room', 'Room number'], readLocation),
   startDate: optional(['Start date', 'Begin date', 'First day'], date, '2027-01-19'),
   endDate: optional(['End date', 'Last day'], date, '2027-05-04'),
-  instructor: optional(['Instructor', 'Instructors', 'Primary instructor', 'Faculty', 'Lecturer'], textUpTo(1000), 'Alex Rivera'),
+  instructor: optional(
+    ['Instructor', 'Instructors', 'Primary instructor', 'Faculty', 'Lecturer'],
+    textUpTo(1000),
+    'Alex Rivera',
+  ),
   status: optional(['Status', 'Section status', 'Class status', 'Class stat'], text, 'Open'),
   mode: optional(['Delivery mode', 'Instruction mode', 'Instructional method', 'Modality'], text),
 };
@@ -62,7 +87,8 @@ function meetingsOf(row: Row, dates: OwnDates): StoredMeeting[] | string {
   if ((startTime ?? MIDNIGHT) === MIDNIGHT && (endTime ?? MIDNIGHT) === MIDNIGHT) return [];
   if (!startTime || !endTime) return 'It needs both a start time and an end time.';
   if (endTime <= startTime) return `It ends at ${endTime}, which is not after its start at ${startTime}.`;
-  const days = row.days ?? (row.startDate && row.startDate === row.endDate ? [weekdayOf(row.startDate)] : null);
+  const days =
+    row.days ?? (row.startDate && row.startDate === row.endDate ? [weekdayOf(row.startDate)] : null);
   if (!days) return 'It has times but no days.';
   return days.map((weekday) => ({ weekday, startTime, endTime, location: locationOf(row), ...dates }));
 }
@@ -87,13 +113,16 @@ const orderOf = ({ weekday, startTime, endTime, startDate, endDate, location }: 
 function merged(first: SectionRecord, next: SectionRecord): SectionRecord | string {
   if (first.code !== next.code)
     return `${first.code} has the same section key. Use a column that is unique in a term, such as the CRN.`;
-  const meetings = new Map([...first.meetings, ...next.meetings].map((meeting) => [orderOf(meeting), meeting]));
+  const meetings = new Map(
+    [...first.meetings, ...next.meetings].map((meeting) => [orderOf(meeting), meeting]),
+  );
   if (meetings.size > MOST_MEETINGS) return `A section can have at most ${MOST_MEETINGS} meetings.`;
   return {
     ...first,
     instructor: first.instructor || next.instructor,
     online: first.online && next.online,
-    startDate: first.startDate && next.startDate && (first.startDate < next.startDate ? first : next).startDate,
+    startDate:
+      first.startDate && next.startDate && (first.startDate < next.startDate ? first : next).startDate,
     endDate: first.endDate && next.endDate && (first.endDate > next.endDate ? first : next).endDate,
     meetings: [...meetings].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, meeting]) => meeting),
   };

@@ -58,5 +58,6 @@ export default defineConfig(
   },
   { files: ['{app,console,dev/app}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   { files: ['{app,core}/src/**/*.{ts,tsx}'], ignores: ['app/src/device/web/**'], rules: hermesRules },
+  { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
   { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

@@ -1,6 +1,7 @@
 import type { Endpoint } from '@campus/core/api/endpoint';
 import type { Page } from '@campus/core/api/paging';
-import { filterByTitle, type titleQuery } from '@campus/core/title-search';
+import type { titleQuery } from '@campus/core/api/title-search';
+import { createTextSearch } from '@campus/core/text-search';
 import { useMemo } from 'react';
 import type * as z from 'zod/mini';
 import { type Query, usePublic } from './use-query';
@@ -17,6 +18,7 @@ export function useTitleSearch<Item extends { title: string }>(
   const hasMorePages = !!firstPage.data?.next;
   const remote = usePublic(searchEndpoint, { q: query }, { enabled: hasMorePages, transient: true });
   const candidates = remote.data?.items ?? firstPage.data?.items;
-  const matches = useMemo(() => filterByTitle(candidates ?? [], query), [candidates, query]);
+  const search = useMemo(() => createTextSearch(candidates ?? [], ({ title }) => [title]), [candidates]);
+  const matches = useMemo(() => search(query), [search, query]);
   return matches.length === 0 && (firstPage.isFetching || remote.isFetching) ? undefined : matches;
 }

@@ -17,15 +17,15 @@ export interface Estimate {
   netCents: number;
 }
 
-/** The rows that fit an answer. If none does, as when it is missing, they all stay. */
-function narrowed(table: readonly AidFigures[], fits: (row: AidFigures) => boolean): AidFigures[] {
-  return table.some(fits) ? table.filter(fits) : [...table];
+/** The rows that match `predicate`, or all rows if none does, as for a missing answer. */
+function narrowRows(table: readonly AidFigures[], predicate: (row: AidFigures) => boolean): AidFigures[] {
+  return table.some(predicate) ? table.filter(predicate) : [...table];
 }
 
 /** What the table offers for each question, given the answers to the earlier ones. */
-export function choicesFor(table: readonly AidFigures[], answers: Answers): Choices {
-  const ofResidency = narrowed(table, ({ residency }) => residency === answers.residency);
-  const ofHousing = narrowed(ofResidency, ({ housing }) => housing === answers.housing);
+export function getChoices(table: readonly AidFigures[], answers: Answers): Choices {
+  const ofResidency = narrowRows(table, ({ residency }) => residency === answers.residency);
+  const ofHousing = narrowRows(ofResidency, ({ housing }) => housing === answers.housing);
   const cheapestFirst = [...table].sort((a, b) => a.tuitionCents - b.tuitionCents);
   ofResidency.sort((a, b) => b.housingCents - a.housingCents);
   ofHousing.sort((a, b) => a.incomeFromCents - b.incomeFromCents);
@@ -36,11 +36,11 @@ export function choicesFor(table: readonly AidFigures[], answers: Answers): Choi
   };
 }
 
-export const costOf = ({ tuitionCents, housingCents, booksCents, otherCents }: AidFigures): number =>
+const getTotalCost = ({ tuitionCents, housingCents, booksCents, otherCents }: AidFigures): number =>
   tuitionCents + housingCents + booksCents + otherCents;
 
 /** Looks the answers up. There is no formula: the net price is the row's costs less its grant. */
-export function estimateFor(table: readonly AidFigures[], answers: Answers): Estimate | undefined {
+export function findEstimate(table: readonly AidFigures[], answers: Answers): Estimate | undefined {
   const figures = table.find(
     ({ residency, housing, incomeFromCents }) =>
       residency === answers.residency &&
@@ -48,18 +48,21 @@ export function estimateFor(table: readonly AidFigures[], answers: Answers): Est
       incomeFromCents === answers.incomeFromCents,
   );
   if (!figures) return undefined;
-  const costCents = costOf(figures);
+  const costCents = getTotalCost(figures);
   const grantCents = Math.min(figures.grantCents, costCents);
   return { figures, costCents, grantCents, netCents: costCents - grantCents };
 }
 
 /** An estimate is not exact to the cent, so a whole amount is written without its decimals. */
-export const wholeMoney = (cents: number, format: CampusFormat): string =>
+export const formatWholeMoney = (cents: number, format: CampusFormat): string =>
   format.money(cents).replace(/[.,]00(?!\d)/, '');
 
-export function bandLabel({ incomeFromCents, incomeToCents }: IncomeBand, format: CampusFormat): string {
-  const from = wholeMoney(incomeFromCents, format);
+export function formatIncomeBand(
+  { incomeFromCents, incomeToCents }: IncomeBand,
+  format: CampusFormat,
+): string {
+  const from = formatWholeMoney(incomeFromCents, format);
   if (incomeToCents === null) return incomeFromCents === 0 ? 'Any income' : `${from} or more`;
-  const to = wholeMoney(incomeToCents, format);
+  const to = formatWholeMoney(incomeToCents, format);
   return incomeFromCents === 0 ? `Up to ${to}` : `${from} – ${to}`;
 }

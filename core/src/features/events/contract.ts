@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { endpoint } from '../../api/endpoint';
 import { cursor } from '../../api/paging';
 import { id, isoDate, nothing, text, tolerantList } from '../../api/schemas';
-import { titleQuery } from '../../title-search';
+import { titleQuery } from '../../api/title-search';
 import { eventFields, eventTextLimits } from './fields';
 
 const campusEvent = z.extend(eventFields, {

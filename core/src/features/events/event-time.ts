@@ -50,7 +50,7 @@ export function datesText(event: EventTimes, zone: Zone, format: CampusFormat): 
     : format.date(firstDay, 'long');
 }
 
-/** "Today, 7:00 PM · Union" or "Wed, Mar 10, all day". */
+/** "Today, 7:00 PM" or "Wed, Mar 10, all day", with any location on a second line. */
 export function formatStartAndLocation(
   event: EventTimes & { locationName: string },
   zone: Zone,
@@ -59,5 +59,5 @@ export function formatStartAndLocation(
 ): string {
   const start = Date.parse(event.startsAt);
   const time = event.allDay ? 'all day' : format.time(start);
-  return [`${format.day(dateAt(zone, start), now)}, ${time}`, event.locationName].filter(Boolean).join(' · ');
+  return [`${format.day(dateAt(zone, start), now)}, ${time}`, event.locationName].filter(Boolean).join('\n');
 }

@@ -3,7 +3,7 @@ import { endpoint } from '../../api/endpoint';
 import { cursor } from '../../api/paging';
 import { audiences, id, instant, nothing, openEnum, tolerantList } from '../../api/schemas';
 import { richText } from '../../rich-text';
-import { titleQuery } from '../../title-search';
+import { titleQuery } from '../../api/title-search';
 
 export const newsTags = ['general', 'athletics'] as const;
 export type NewsTag = (typeof newsTags)[number];

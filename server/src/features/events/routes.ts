@@ -8,7 +8,7 @@ import {
   listNextEvents,
   searchEvents,
 } from '@campus/core/features/events/contract';
-import { MAX_TITLE_MATCHES } from '@campus/core/title-search';
+import { MAX_TITLE_MATCHES } from '@campus/core/api/title-search';
 import { type RawBuilder, sql } from 'kysely';
 import { firstForEachPersona, hasAudience } from '../../content/audience';
 import { type ContentRecord, liveRecords } from '../../content/content-table';

@@ -8,7 +8,7 @@ import {
   listNews,
   searchNews,
 } from '@campus/core/features/news/contract';
-import { MAX_TITLE_MATCHES } from '@campus/core/title-search';
+import { MAX_TITLE_MATCHES } from '@campus/core/api/title-search';
 import { sql } from 'kysely';
 import { firstForEachPersona, hasAudience } from '../../content/audience';
 import { liveRecords } from '../../content/content-table';

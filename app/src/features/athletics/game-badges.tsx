@@ -1,6 +1,6 @@
 import type { Game } from '@campus/core/features/athletics/contract';
-import { phaseOf } from '@campus/core/features/athletics/game-time';
-import { scoreOf } from '@campus/core/features/athletics/wording';
+import { getGamePhase } from '@campus/core/features/athletics/game-time';
+import { parseScore } from '@campus/core/features/athletics/wording';
 import { isOpenForCheckIn } from '@campus/core/features/check-in/rules';
 import type { ReactNode } from 'react';
 import { useCampus, useNow } from '../../data';
@@ -10,7 +10,7 @@ import { Badge, Inline } from '../../ui';
 const outcomeTones = { Won: 'success', Lost: 'danger', Tied: 'muted' } as const;
 
 function ResultBadge({ result }: { result: string }): ReactNode {
-  const { outcome, figures } = scoreOf(result);
+  const { outcome, figures } = parseScore(result);
   if (!outcome) return <Badge tone="muted" label={figures} />;
   return <Badge tone={outcomeTones[outcome]} label={`${outcome} ${figures}`.trim()} />;
 }
@@ -18,7 +18,7 @@ function ResultBadge({ result }: { result: string }): ReactNode {
 /** The game's status and promotion. Renders nothing for an ordinary upcoming game. */
 export function GameBadges({ game }: { game: Game }): ReactNode {
   const now = useNow();
-  const phase = phaseOf(game, useCampus().zone, now);
+  const phase = getGamePhase(game, useCampus().zone, now);
   const canCheckIn = useSession().can('student') && isOpenForCheckIn(game, now);
   if (game.cancelled) return <Badge tone="danger" label="Cancelled" />;
   if (game.result) return <ResultBadge result={game.result} />;

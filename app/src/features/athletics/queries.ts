@@ -1,15 +1,21 @@
-import { type Game, getGame, listGames } from '@campus/core/features/athletics/contract';
+import { type Game, getGame, listGames, listNextGames } from '@campus/core/features/athletics/contract';
 import { type Query, usePublic } from '../../data';
 import { useForPersona } from '../../session';
 
 interface Games {
   query: Query<{ items: Game[] }>;
-  /** Recent and upcoming games for the current persona, by start time. Empty until `query` has data. */
+  /** The games for the current persona, by start time. Empty until `query` has data. */
   games: Game[];
 }
 
 export function useGames(): Games {
   const query = usePublic(listGames, {});
+  return { query, games: useForPersona(query.data?.items) };
+}
+
+/** The short list that Home's cards use, so that a launch doesn't parse a whole season. */
+export function useNextGames(): Games {
+  const query = usePublic(listNextGames, {});
   return { query, games: useForPersona(query.data?.items) };
 }
 

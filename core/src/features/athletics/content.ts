@@ -3,7 +3,7 @@ import { id, instant, latitude, longitude, requiredText, text, webUrl } from '..
 import { contentType } from '../../content/content-type';
 import { endsAfterStart, eventFields, eventTextLimits } from '../events/fields';
 import { sites } from './contract';
-import { checkInWindow } from './game-time';
+import { getCheckInWindow } from './game-time';
 import { gameTitle } from './wording';
 
 export const RESULT_LENGTH = 80;
@@ -65,7 +65,7 @@ const gameFields = z
     endsAfterStart,
     z.refine(
       (game) => {
-        const { checkInOpensAt, checkInClosesAt } = checkInWindow(game);
+        const { checkInOpensAt, checkInClosesAt } = getCheckInWindow(game);
         return checkInOpensAt < checkInClosesAt || game.endsAt < game.startsAt;
       },
       { path: ['checkInClosesAt'], error: 'Check-in must close after it opens' },

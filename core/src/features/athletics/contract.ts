@@ -51,6 +51,12 @@ export const listGames = endpoint({
   output: z.object({ items: tolerantList(game) }),
 });
 
+export const listNextGames = endpoint({
+  ...listGames,
+  path: '/games/next',
+  summary: 'The next few games, and every game whose check-in is open or opens within a day',
+});
+
 export const getGame = endpoint({
   method: 'GET',
   path: '/games/:id',

@@ -19,7 +19,7 @@ export interface Score {
 }
 
 /** A result that is no win, loss or tie, such as "9th of 17" or "T-3rd", is all figures. */
-export function scoreOf(result: string): Score {
+export function parseScore(result: string): Score {
   const [, letter, figures = ''] = /^([WLT])(?:,? +(.*))?$/.exec(result) ?? [];
   return letter ? { outcome: outcomes[letter as keyof typeof outcomes], figures } : { figures: result };
 }

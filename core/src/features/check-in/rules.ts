@@ -1,10 +1,11 @@
 import type { Instant } from '../../campus-time';
 import { metresBetween, type Position } from '../../geo';
 import type { Game } from '../athletics/contract';
+import type { PastCheckIn, PointsBalance } from './contract';
 
-export const WORST_ACCURACY_M = 100;
+export const MAX_ACCURACY_M = 100;
 /** How long the position of a check-in is kept. */
-export const COORDINATE_DAYS = 30;
+export const COORDINATE_RETENTION_DAYS = 30;
 
 export const refusalMessages = {
   duplicate: 'Already checked in',
@@ -30,7 +31,7 @@ export interface CheckInOffer {
   points: number;
 }
 
-export function offerOf(game: Game): CheckInOffer | undefined {
+export function getCheckInOffer(game: Game): CheckInOffer | undefined {
   const { venueLat: lat, venueLng: lng, venueRadiusM: radiusM, pointsAwarded: points } = game;
   if (lat === null || lng === null || radiusM === null || points === null) return undefined;
   if (!game.checkInOpensAt || !game.checkInClosesAt) return undefined;
@@ -39,28 +40,32 @@ export function offerOf(game: Game): CheckInOffer | undefined {
 }
 
 /** Both ends of the window are inside it. */
-export function windowRefusal(offer: CheckInOffer, now: Instant): 'not_open' | 'closed' | undefined {
+export function getWindowRefusal(offer: CheckInOffer, now: Instant): 'not_open' | 'closed' | undefined {
   if (now < offer.opensAt) return 'not_open';
   return now > offer.closesAt ? 'closed' : undefined;
 }
 
 export function isOpenForCheckIn(game: Game, now: Instant): boolean {
-  const offer = offerOf(game);
-  return !!offer && !windowRefusal(offer, now);
+  const offer = getCheckInOffer(game);
+  return !!offer && !getWindowRefusal(offer, now);
 }
 
-function positionRefusal(offer: CheckInOffer, fix: Fix): 'inaccurate' | 'too_far' | undefined {
+export function getPositionRefusal(offer: CheckInOffer, fix: Fix): 'inaccurate' | 'too_far' | undefined {
   // A rough fix says nothing about where someone is. iOS marks a fix that it doesn't trust as negative.
-  if (fix.accuracy < 0 || fix.accuracy > WORST_ACCURACY_M) return 'inaccurate';
+  if (fix.accuracy < 0 || fix.accuracy > MAX_ACCURACY_M) return 'inaccurate';
   return metresBetween(offer.venue, fix) > offer.radiusM ? 'too_far' : undefined;
 }
 
 /** Why a student can't check in from there at that time, if there is a reason. The database settles duplicates. */
-export function checkInRefusal(offer: CheckInOffer, fix: Fix, now: Instant): Refusal | undefined {
-  return windowRefusal(offer, now) ?? positionRefusal(offer, fix);
+export function getCheckInRefusal(offer: CheckInOffer, fix: Fix, now: Instant): Refusal | undefined {
+  return getWindowRefusal(offer, now) ?? getPositionRefusal(offer, fix);
 }
 
-export const totalPoints = (checkIns: readonly { points: number }[]): number =>
+export function findCheckIn(balance: PointsBalance | undefined, gameId: string): PastCheckIn | undefined {
+  return balance?.checkIns.find(({ athleticEventId }) => athleticEventId === gameId);
+}
+
+export const sumPoints = (checkIns: readonly { points: number }[]): number =>
   checkIns.reduce((sum, { points }) => sum + points, 0);
 
-export const pointsText = (points: number): string => `${points} ${points === 1 ? 'point' : 'points'}`;
+export const formatPoints = (points: number): string => `${points} ${points === 1 ? 'point' : 'points'}`;

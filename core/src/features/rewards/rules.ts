@@ -1,17 +1,17 @@
 import { dateAt, type Instant, type Zone } from '../../campus-time';
 import type { PastCheckIn } from '../check-in/contract';
-import { totalPoints } from '../check-in/rules';
+import { sumPoints } from '../check-in/rules';
 import type { SeasonFields } from './content';
 import type { PrizeStanding, SeasonStanding } from './contract';
 
-export type PrizeState = 'ahead' | 'earned' | 'collected';
+export type PrizeState = 'unearned' | 'earned' | 'collected';
 
-export function seasonPoints(
+export function sumSeasonPoints(
   { firstDay, lastDay }: Pick<SeasonFields, 'firstDay' | 'lastDay'>,
   checkIns: readonly Pick<PastCheckIn, 'checkedInAt' | 'points'>[],
   zone: Zone,
 ): number {
-  return totalPoints(
+  return sumPoints(
     checkIns.filter(({ checkedInAt }) => {
       const day = dateAt(zone, Date.parse(checkedInAt));
       return firstDay <= day && day <= lastDay;
@@ -19,14 +19,14 @@ export function seasonPoints(
   );
 }
 
-export function prizeState(prize: PrizeStanding, season: SeasonStanding): PrizeState {
+export function getPrizeState(prize: PrizeStanding, season: SeasonStanding): PrizeState {
   if (prize.collectedAt) return 'collected';
-  return season.points >= prize.points ? 'earned' : 'ahead';
+  return season.points >= prize.points ? 'earned' : 'unearned';
 }
 
-/** The lowest prize in that state. */
-export function firstPrize(season: SeasonStanding, state: PrizeState): PrizeStanding | undefined {
-  return season.prizes.find((prize) => prizeState(prize, season) === state);
+/** Prizes that are earned and not yet collected. */
+export function listEarnedPrizes(season: SeasonStanding): PrizeStanding[] {
+  return season.prizes.filter((prize) => getPrizeState(prize, season) === 'earned');
 }
 
 export const hasEnded = (season: SeasonStanding, zone: Zone, now: Instant): boolean =>
@@ -37,8 +37,9 @@ export interface Progress {
   pointsToGo: number;
 }
 
-/** The way to the next prize, while there is one and time to earn it. */
-export function progressOf(season: SeasonStanding, zone: Zone, now: Instant): Progress | undefined {
-  const prize = hasEnded(season, zone, now) ? undefined : firstPrize(season, 'ahead');
+/** The lowest unearned prize. Undefined when there is none, or the season has ended. */
+export function getProgress(season: SeasonStanding, zone: Zone, now: Instant): Progress | undefined {
+  if (hasEnded(season, zone, now)) return undefined;
+  const prize = season.prizes.find((candidate) => getPrizeState(candidate, season) === 'unearned');
   return prize && { prize, pointsToGo: prize.points - season.points };
 }

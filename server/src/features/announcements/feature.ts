@@ -29,7 +29,13 @@ export const announcements: Feature = {
       },
     },
   ],
-  personalData: async (context, viewer) => ({
-    announcements: await readPersonalAnnouncements(context, viewer),
+  personalData: async ({ db }, { universityId }) => ({
+    announcements: await db
+      .selectFrom('personalAnnouncements')
+      .select(['title', 'body', 'publishedAt'])
+      .where('universityId', '=', universityId)
+      .execute(),
   }),
+  erasePersonalData: (transaction, { universityId }) =>
+    transaction.deleteFrom('personalAnnouncements').where('universityId', '=', universityId).execute(),
 };

@@ -1,5 +1,6 @@
 import { gameContent, venueContent } from '@campus/core/features/athletics/content';
-import { getGame, listGames } from '@campus/core/features/athletics/contract';
+import { getGame, listGames, listNextGames } from '@campus/core/features/athletics/contract';
+import { selectNextGames } from '@campus/core/features/athletics/game-lists';
 import type { Feature } from '../../feature';
 import { notFound } from '../../http/errors';
 import { heldRoute } from '../../http/held-route';
@@ -16,6 +17,9 @@ export const athletics: Feature = {
   routes: (context) => [
     heldRoute(context, listGames, gameTables, async (_input, now) => ({
       items: await loadGames(context.db, now),
+    })),
+    heldRoute(context, listNextGames, gameTables, async (_input, now) => ({
+      items: selectNextGames(await loadGames(context.db, now), context.campus.zone, now),
     })),
     heldRoute(context, getGame, gameTables, async ({ id }, now) => {
       const game = await loadGame(context.db, id, now);

@@ -1,6 +1,6 @@
 import { DAY, type Instant, isoInstant } from '@campus/core/campus-time';
 import type { Game } from '@campus/core/features/athletics/contract';
-import { checkInWindow } from '@campus/core/features/athletics/game-time';
+import { getCheckInWindow } from '@campus/core/features/athletics/game-time';
 import { sql } from 'kysely';
 import { type ContentRecord, liveRecord, liveRecords } from '../../content/content-table';
 import type { Db } from '../../db/database';
@@ -29,7 +29,7 @@ const noCheckIn: CheckInFields = {
 function checkInFields(game: StoredGame, venue: Venue | undefined): CheckInFields {
   if (!venue || game.allDay || game.cancelled) return noCheckIn;
   return {
-    ...checkInWindow(game),
+    ...getCheckInWindow(game),
     venueLat: venue.lat,
     venueLng: venue.lng,
     venueRadiusM: venue.radiusM,

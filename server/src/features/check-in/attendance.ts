@@ -1,6 +1,6 @@
 import { dateAt, type Instant, type IsoDate, timeAt, type Zone } from '@campus/core/campus-time';
 import type { Attendance } from '@campus/core/features/check-in/desk-contract';
-import { offerOf } from '@campus/core/features/check-in/rules';
+import { getCheckInOffer } from '@campus/core/features/check-in/rules';
 import { sql } from 'kysely';
 import { isLive } from '../../content/content-table';
 import type { Store } from '../../context';
@@ -42,7 +42,7 @@ export async function readAttendance(
     now,
   );
   return games.flatMap((game) => {
-    const offer = game.live ? offerOf(game) : undefined;
+    const offer = game.live ? getCheckInOffer(game) : undefined;
     const pointsAwarded = offer && offer.opensAt <= now ? offer.points : null;
     return game.checkIns > 0 || pointsAwarded !== null ? { ...game, pointsAwarded } : [];
   });

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { isoInstant } from '@campus/core/campus-time';
 import { type CheckIn, postCheckIn } from '@campus/core/features/check-in/contract';
-import { checkInRefusal, offerOf, type Refusal, refusalMessages } from '@campus/core/features/check-in/rules';
+import {
+  getCheckInRefusal,
+  getCheckInOffer,
+  type Refusal,
+  refusalMessages,
+} from '@campus/core/features/check-in/rules';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { type Route, route } from '../../http/route';
@@ -21,7 +26,7 @@ export function checkInRoute({ db, pool, clock, hold }: Context): Route {
   const write = checkInWriter(pool);
   const offers = hold({
     tables: gameTables,
-    load: async (now) => new Map((await loadGames(db, now)).map((game) => [game.id, offerOf(game)])),
+    load: async (now) => new Map((await loadGames(db, now)).map((game) => [game.id, getCheckInOffer(game)])),
   });
 
   return route(postCheckIn, async ({ input, viewer: { userId } }): Promise<CheckIn> => {
@@ -38,7 +43,7 @@ export function checkInRoute({ db, pool, clock, hold }: Context): Route {
     });
 
     const offer = (await offers()).get(eventId);
-    const refusal = offer && checkInRefusal(offer, input, now);
+    const refusal = offer && getCheckInRefusal(offer, input, now);
     // Someone who tries again on the way home should hear that they have their points.
     if (!offer || refusal)
       return rejected((await hasCheckedIn(db, userId, eventId)) ? 'duplicate' : (refusal ?? 'not_offered'));

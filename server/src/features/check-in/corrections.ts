@@ -5,7 +5,7 @@ import {
   CORRECTIONS_PER_PAGE,
   type listCorrections,
 } from '@campus/core/features/check-in/desk-contract';
-import { offerOf, refusalMessages } from '@campus/core/features/check-in/rules';
+import { getCheckInOffer, refusalMessages } from '@campus/core/features/check-in/rules';
 import type { Store } from '../../context';
 import type { Db } from '../../db/database';
 import { notFound } from '../../http/errors';
@@ -18,7 +18,7 @@ export async function credit({ db, clock }: Store, correction: Correction, madeB
   const user = await db.selectFrom('users').select('roles').where('id', '=', userId).executeTakeFirst();
   const game = await loadGame(db, gameId, now);
   if (!game || !user?.roles.includes('student')) throw notFound();
-  const offer = offerOf(game);
+  const offer = getCheckInOffer(game);
   if (!offer) throw new ApiError('refused', refusalMessages.not_offered);
   if (now < offer.opensAt) throw new ApiError('refused', refusalMessages.not_open);
   const { points } = offer;

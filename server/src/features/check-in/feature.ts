@@ -1,6 +1,6 @@
 import { DAY } from '@campus/core/campus-time';
 import { getMyPoints } from '@campus/core/features/check-in/contract';
-import { COORDINATE_DAYS } from '@campus/core/features/check-in/rules';
+import { COORDINATE_RETENTION_DAYS } from '@campus/core/features/check-in/rules';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
 import type { Job } from '../../jobs/jobs';
@@ -18,7 +18,7 @@ const eraseCoordinates: Job = {
       .updateTable('checkIns')
       .set({ lat: null, lng: null })
       .where('lat', 'is not', null)
-      .where('checkedInAt', '<=', new Date(clock.now() - COORDINATE_DAYS * DAY))
+      .where('checkedInAt', '<=', new Date(clock.now() - COORDINATE_RETENTION_DAYS * DAY))
       .execute();
   },
 };

@@ -1,5 +1,5 @@
 import type { PastCheckIn, PointsBalance } from '@campus/core/features/check-in/contract';
-import { totalPoints } from '@campus/core/features/check-in/rules';
+import { sumPoints } from '@campus/core/features/check-in/rules';
 import type pg from 'pg';
 
 // A check-in keeps its game's title even when the game has been deleted or unpublished.
@@ -14,5 +14,5 @@ const selectCheckIns = {
 
 export async function readPoints(pool: pg.Pool, userId: string): Promise<PointsBalance> {
   const { rows: checkIns } = await pool.query<PastCheckIn>({ ...selectCheckIns, values: [userId] });
-  return { userId, total: totalPoints(checkIns), updatedAt: checkIns[0]?.checkedInAt ?? null, checkIns };
+  return { userId, total: sumPoints(checkIns), updatedAt: checkIns[0]?.checkedInAt ?? null, checkIns };
 }

@@ -1,21 +1,21 @@
 import { ApiError } from '@campus/core/api/errors';
-import { pointsText } from '@campus/core/features/check-in/rules';
+import { formatPoints } from '@campus/core/features/check-in/rules';
 import { getMyRewards, type SeasonStanding } from '@campus/core/features/rewards/contract';
 import { collectPrize, getStudentRewards } from '@campus/core/features/rewards/desk-contract';
-import { prizeState } from '@campus/core/features/rewards/rules';
+import { getPrizeState } from '@campus/core/features/rewards/rules';
 import type { Context } from '../../context';
 import { notFound } from '../../http/errors';
 import { type Route, route } from '../../http/route';
-import { standingsReader, worthShowing } from './standings';
+import { standingsReader, selectVisibleSeasons } from './standings';
 
 function refuseUnearned(seasons: SeasonStanding[], prizeId: string): void {
   for (const season of seasons) {
     const prize = season.prizes.find(({ id }) => id === prizeId);
     if (!prize) continue;
-    if (prizeState(prize, season) !== 'ahead') return;
+    if (getPrizeState(prize, season) !== 'unearned') return;
     throw new ApiError(
       'refused',
-      `The student is ${pointsText(prize.points - season.points)} short of this prize.`,
+      `The student is ${formatPoints(prize.points - season.points)} short of this prize.`,
     );
   }
   throw notFound();
@@ -24,7 +24,7 @@ function refuseUnearned(seasons: SeasonStanding[], prizeId: string): void {
 export function rewardRoutes(context: Context): Route[] {
   const readStandings = standingsReader(context);
   const rewardsOf = async (userId: string): Promise<{ items: SeasonStanding[] }> => ({
-    items: worthShowing(context, await readStandings(userId)),
+    items: selectVisibleSeasons(context, await readStandings(userId)),
   });
 
   return [

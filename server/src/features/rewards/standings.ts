@@ -1,6 +1,6 @@
 import { dateAt } from '@campus/core/campus-time';
 import type { SeasonStanding } from '@campus/core/features/rewards/contract';
-import { firstPrize, hasEnded, seasonPoints } from '@campus/core/features/rewards/rules';
+import { hasEnded, listEarnedPrizes, sumSeasonPoints } from '@campus/core/features/rewards/rules';
 import { sql } from 'kysely';
 import { liveRecords } from '../../content/content-table';
 import type { Context } from '../../context';
@@ -37,7 +37,7 @@ export function standingsReader({ db, pool, hold, campus: { zone } }: Context): 
     );
     return seasons.map((season) => ({
       ...season,
-      points: seasonPoints(season, checkIns, zone),
+      points: sumSeasonPoints(season, checkIns, zone),
       prizes: prizes
         .filter(({ seasonId }) => seasonId === season.id)
         .map((prize) => ({ ...prize, collectedAt: collected.get(prize.id) ?? null })),
@@ -46,8 +46,13 @@ export function standingsReader({ db, pool, hold, campus: { zone } }: Context): 
 }
 
 /** A season is shown while it runs, and afterwards for as long as a prize waits to be collected. */
-export function worthShowing({ campus, clock }: Context, seasons: SeasonStanding[]): SeasonStanding[] {
+export function selectVisibleSeasons(
+  { campus, clock }: Context,
+  seasons: SeasonStanding[],
+): SeasonStanding[] {
   return seasons.filter((season) =>
-    hasEnded(season, campus.zone, clock.now()) ? firstPrize(season, 'earned') : season.prizes.length > 0,
+    hasEnded(season, campus.zone, clock.now())
+      ? listEarnedPrizes(season).length > 0
+      : season.prizes.length > 0,
   );
 }

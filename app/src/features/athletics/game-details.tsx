@@ -1,0 +1,64 @@
+import type { Game } from '@campus/core/features/athletics/contract';
+import { formatStartTime } from '@campus/core/features/athletics/wording';
+import { datesText } from '@campus/core/features/events/event-time';
+import { linkedText } from '@campus/core/rich-text';
+import Clock from 'lucide-react-native/icons/clock';
+import Globe from 'lucide-react-native/icons/globe';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Tv from 'lucide-react-native/icons/tv';
+import type { ReactNode } from 'react';
+import { useCampus, useDevice, useZoneNote } from '../../data';
+import { RichTextView } from '../../shell/rich-text-view';
+import { Button, Card, Row, Section } from '../../ui';
+import { EventActions } from '../events/event-actions';
+
+/** The campus map has markers only for buildings, so any other venue opens in the maps app. */
+function ExternalMapButton({ game }: { game: Game }): ReactNode {
+  const { buildingId, venueLat: lat, venueLng: lng, locationName: name } = game;
+  const { links } = useDevice();
+  if (buildingId || lat === null || lng === null) return null;
+  return (
+    <Button
+      kind="secondary"
+      label="Show on map"
+      icon={MapPin}
+      onPress={() => links.openMaps({ lat, lng, name })}
+    />
+  );
+}
+
+export function GameDetails({ game }: { game: Game }): ReactNode {
+  const { zone, format } = useCampus();
+  const { links } = useDevice();
+  const zoneNote = useZoneNote();
+  const isScheduled = !game.result && !game.cancelled;
+  const pages = [
+    { title: 'Tickets', icon: Ticket, url: isScheduled && game.ticketsUrl },
+    { title: 'Watch', icon: Tv, url: isScheduled && game.watchUrl },
+    { title: 'Game website', icon: Globe, url: game.url },
+  ];
+  return (
+    <>
+      <Card>
+        <Row
+          icon={Clock}
+          title={datesText(game, zone, format)}
+          detail={[formatStartTime(game, format), !game.allDay && zoneNote].filter(Boolean).join('\n')}
+        />
+        {!!game.locationName && <Row icon={MapPin} title={game.locationName} />}
+        {pages.map(
+          ({ url, ...row }) =>
+            !!url && <Row key={row.title} {...row} external onPress={() => links.openPage(url)} />,
+        )}
+      </Card>
+      <EventActions event={game} />
+      <ExternalMapButton game={game} />
+      {!!game.description && (
+        <Section title="About">
+          <RichTextView blocks={linkedText(game.description)} />
+        </Section>
+      )}
+    </>
+  );
+}

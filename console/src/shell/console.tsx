@@ -24,13 +24,13 @@ function After({ endpoint, children }: { endpoint: Endpoint; children: ReactNode
   return query.data ? children : <QueryView query={query}>{() => null}</QueryView>;
 }
 
-export function Console({
-  pages,
-  signInOutcome,
-}: {
+interface Props {
   pages: Page[];
   signInOutcome?: SignInOutcome;
-}): ReactNode {
+  alternativeSignIn: ReactNode;
+}
+
+export function Console({ pages, signInOutcome, alternativeSignIn }: Props): ReactNode {
   const { status, profile } = useSession();
   const dataProvider = useMemo(
     () => contentProvider(pages.flatMap(({ content }) => content?.type ?? [])),
@@ -53,7 +53,7 @@ export function Console({
               <Workspace />
             </After>
           ) : (
-            <SignInPage lastOutcome={signInOutcome} />
+            <SignInPage lastOutcome={signInOutcome}>{alternativeSignIn}</SignInPage>
           )}
         </After>
       </PagesContext>

@@ -10,7 +10,13 @@ const failures: Partial<Record<SignInOutcome, string>> = {
   unreachable: "Can't reach the server. Check your connection and try again.",
 };
 
-export function SignInPage({ lastOutcome }: { lastOutcome: SignInOutcome | undefined }): ReactNode {
+interface Props {
+  lastOutcome: SignInOutcome | undefined;
+  /** Other sign-in methods. */
+  children: ReactNode;
+}
+
+export function SignInPage({ lastOutcome, children }: Props): ReactNode {
   const { offers } = useCampus().config;
   const expired = useSession().status === 'expired';
   const [outcome, setOutcome] = useState(lastOutcome);
@@ -33,6 +39,7 @@ export function SignInPage({ lastOutcome }: { lastOutcome: SignInOutcome | undef
       ) : (
         <Alert severity="info">University sign-in has not been set up yet.</Alert>
       )}
+      {children}
     </Doorway>
   );
 }

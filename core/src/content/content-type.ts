@@ -9,6 +9,8 @@ export interface ContentType<Name extends string = string, Fields extends object
   fields: z.ZodMiniType<Fields>;
   /** The fields that the console searches. The first names a record in lists and messages. */
   searchFields: readonly [string, ...string[]];
+  /** By field name, for structured values that exports and history should show in their import syntax. */
+  formatters?: Record<string, (value: never) => string>;
 }
 
 type FieldName<Fields> = keyof NoInfer<Fields> & string;

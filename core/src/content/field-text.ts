@@ -1,19 +1,30 @@
 import { dateAt, timeAt, type Zone } from '../campus-time';
 import { plainText, richText } from '../rich-text';
+import type { ContentType } from './content-type';
 
 const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
+
+const displayWords: Record<string, string> = {
+  alt: 'description',
+  cents: 'amount',
+  id: '',
+  lat: 'latitude',
+  lng: 'longitude',
+  url: 'address',
+};
 
 /** A field's name in words: `startsAt` is "Starts at". */
 export function fieldLabel(name: string): string {
   const words = name
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replaceAll('-', ' ')
-    .toLowerCase();
-  return words.charAt(0).toUpperCase() + words.slice(1).replace(/\burl\b/, 'address');
+    .toLowerCase()
+    .replace(/\w+/g, (word) => displayWords[word] ?? word)
+    .trim();
+  return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
-/** Any field's value as an editor would write it in a spreadsheet, with times in campus time. */
-export function fieldText(value: unknown, zone: Zone): string {
+function formatValue(value: unknown, zone: Zone): string {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'number') return String(value);
   if (typeof value === 'string') {
@@ -22,6 +33,20 @@ export function fieldText(value: unknown, zone: Zone): string {
   }
   const blocks = Array.isArray(value) && typeof value[0] === 'object' ? richText.parse(value) : [];
   if (blocks.length > 0) return plainText(blocks);
-  const parts = Object.values(value ?? {}).map((part) => fieldText(part, zone));
+  const parts = Object.values(value ?? {}).map((part) => formatValue(part, zone));
   return parts.filter(Boolean).join(Array.isArray(value) ? '; ' : ' ');
+}
+
+/** The `value` of field `name` as an editor would type it in a spreadsheet: campus time, and whole currency units. */
+export function formatField(
+  { formatters }: Pick<ContentType, 'formatters'>,
+  name: string,
+  value: unknown,
+  zone: Zone,
+): string | number {
+  const formatter = formatters?.[name];
+  if (formatter && value != null) return formatter(value as never);
+  // A number stays numeric: as text, a negative one would be escaped like a formula.
+  if (typeof value === 'number') return name.endsWith('Cents') ? value / 100 : value;
+  return formatValue(value, zone);
 }

@@ -1,5 +1,5 @@
 import type { Status, Values } from '@campus/core/content/entry';
-import { fieldLabel, fieldText } from '@campus/core/content/field-text';
+import { fieldLabel, formatField } from '@campus/core/content/field-text';
 import { shapeOf } from '@campus/core/content/fill-blanks';
 import type { Selection } from '@campus/core/features/editing/contract';
 import { sql } from 'kysely';
@@ -14,11 +14,11 @@ export async function exportEntries(editing: Editing, selection: Selection): Pro
     select fields, ${statusAt(now)} as status from ${table}
     where ${conditionOf(editing, selection)} order by ${orderOf(editing, selection)}
   `.execute(db);
-  // As text, a negative number would be escaped like a formula.
-  const cellOf = (value: unknown): string | number =>
-    typeof value === 'number' ? value : fieldText(value, context.campus.zone);
   return writeCsv([
     [...names.map(fieldLabel), 'Publishing'],
-    ...rows.map(({ fields, status }) => [...names.map((name) => cellOf(fields[name])), status]),
+    ...rows.map(({ fields, status }) => [
+      ...names.map((name) => formatField(content.type, name, fields[name], context.campus.zone)),
+      status,
+    ]),
   ]);
 }

@@ -35,8 +35,12 @@ function matchFields(
   return positions;
 }
 
-async function gridsOf(file: ImportFile): Promise<Grid[]> {
-  return /\.xls[xm]$/i.test(file.name) ? (await import('./xlsx-grids')).xlsxGrids(file) : csvGrids(file);
+async function readGrids(file: ImportFile): Promise<Grid[]> {
+  if (/\.(xls|xlsb|ods|numbers)$/i.test(file.name))
+    throw new ImportRefused(
+      `${file.name} is in a format that can't be read. Save it as .xlsx or "CSV UTF-8".`,
+    );
+  return /\.xls[xm]$/i.test(file.name) ? (await import('./xlsx-grids')).readXlsxGrids(file) : csvGrids(file);
 }
 
 /**
@@ -54,7 +58,7 @@ export async function findHeader(
       `There is no field "${unknown}". The fields are: ${Object.keys(columns).join(', ')}.`,
     );
 
-  const candidates = (await gridsOf(file)).flatMap((grid) =>
+  const candidates = (await readGrids(file)).flatMap((grid) =>
     grid.top.map((cells, index) => {
       const headers = cells.map((cell) => cell.trim());
       return { grid, rowsAbove: index + 1, headers, positions: matchFields(headers, columns, chosen) };

@@ -29,6 +29,12 @@ function tidy(cell = ''): string {
     .trim();
 }
 
+/** Removes the two escapes that make a spreadsheet treat a value as text: `'+1 555` and `="007"`. */
+function unescapeFormula(cell: string): string {
+  if (cell.startsWith("'")) return cell.replace(/^'(?=[=+@-])/, '');
+  return cell.startsWith('=') ? cell.replace(/^="([^"]*)"$/, '$1') : cell;
+}
+
 /** A refusal that lists the file's headers, and says how to match them to fields. */
 export function missingColumns({ file }: Reading, fields: string[], headers: string[]): ImportRefused {
   return new ImportRefused(
@@ -58,7 +64,7 @@ function rowReader(
     }
     const problems: Problem[] = [];
     for (const { field, position, filled, read } of fields) {
-      const cell = position === undefined ? '' : tidy(cells[position]);
+      const cell = position === undefined ? '' : unescapeFormula(tidy(cells[position]));
       try {
         if (!cell && filled) throw new BadCell('It is empty.');
         if (cell.startsWith('#') && SPREADSHEET_ERROR.test(cell))

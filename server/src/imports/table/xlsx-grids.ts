@@ -1,25 +1,15 @@
-import { once } from 'node:events';
-import { promisify } from 'node:util';
+import { setImmediate } from 'node:timers/promises';
 import { isoInstant } from '@campus/core/campus-time';
 import readWorkbook from 'read-excel-file/node';
-import yauzl from 'yauzl';
-import { MEGABYTE, refuseLargerThan } from '../file-text';
 import { type ImportFile, ImportRefused } from '../reading';
-import { type Grid, TOP_ROWS } from './grid';
+import { type Grid, type GridRow, TOP_ROWS } from './grid';
+import { checkWorkbookLimits } from './xlsx-limits';
 
-const UNZIPPED_LIMIT_MEGABYTES = 100;
+const BATCH_SIZE = 1000;
 // A spreadsheet keeps a time of day as a moment on its day zero.
 const FIRST_REAL_YEAR = 1905;
 
-async function unzippedSize(path: string): Promise<number> {
-  const zip = await promisify<string, yauzl.Options, yauzl.ZipFile>(yauzl.open)(path, {});
-  let size = 0;
-  zip.on('entry', (entry: yauzl.Entry) => (size += entry.uncompressedSize));
-  await once(zip, 'end');
-  return size;
-}
-
-function cellText(value: unknown): string {
+function formatCell(value: unknown): string {
   if (!(value instanceof Date)) return String((value as string | number | boolean | null) ?? '');
   const [date = '', time = ''] = isoInstant(Math.round(value.getTime() / 1000) * 1000)
     .slice(0, 16)
@@ -28,22 +18,30 @@ function cellText(value: unknown): string {
   return time === '00:00' ? date : `${date} ${time}`;
 }
 
+/** Yields to the event loop between batches, so that the server answers other requests during an import. */
+async function* batchRows(rows: unknown[][]): AsyncIterable<GridRow[]> {
+  for (let start = 0; start < rows.length; start += BATCH_SIZE) {
+    yield rows
+      .slice(start, start + BATCH_SIZE)
+      .map((row, index) => ({ line: start + index + 1, cells: row.map(formatCell) }));
+    await setImmediate();
+  }
+}
+
 /** Each sheet of a workbook. */
-export async function xlsxGrids(file: ImportFile): Promise<Grid[]> {
-  const unreadable = (): never => {
+export async function readXlsxGrids(file: ImportFile): Promise<Grid[]> {
+  try {
+    await checkWorkbookLimits(file);
+    const sheets = await readWorkbook(file.path);
+    return sheets.map(({ data }) => ({
+      top: data.slice(0, TOP_ROWS).map((row) => row.map(formatCell)),
+      batches: () => batchRows(data),
+    }));
+  } catch (error) {
+    if (error instanceof ImportRefused) throw error;
     throw new ImportRefused(
       `${file.name} can't be read as a workbook. Save it again as .xlsx, with no password.`,
-    );
-  };
-  await refuseLargerThan(file, UNZIPPED_LIMIT_MEGABYTES);
-  if ((await unzippedSize(file.path).catch(unreadable)) > UNZIPPED_LIMIT_MEGABYTES * MEGABYTE) {
-    throw new ImportRefused(
-      `${file.name} is over the limit of ${UNZIPPED_LIMIT_MEGABYTES} MB once unzipped. Save it as "CSV UTF-8".`,
+      { cause: error },
     );
   }
-  const sheets = await readWorkbook(file.path).catch(unreadable);
-  return sheets.map(({ data }) => ({
-    top: data.slice(0, TOP_ROWS).map((row) => row.map(cellText)),
-    batches: () => [data.map((row, index) => ({ line: index + 1, cells: row.map(cellText) }))],
-  }));
 }

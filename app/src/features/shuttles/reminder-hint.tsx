@@ -3,6 +3,6 @@ import type { ReactNode } from 'react';
 import { Text } from '../../ui';
 
 export function ReminderHint({ departures }: { departures: readonly Departure[] }): ReactNode {
-  const legend = departures.some(({ approximate }) => approximate) ? ' Times with ~ are approximate.' : '';
-  return <Text kind="detail" tone="muted">{`Tap a time to set a reminder.${legend}`}</Text>;
+  const legend = departures.some(({ approximate }) => approximate) ? ' ~ means approximate.' : '';
+  return <Text kind="detail" tone="muted">{`Tap a time for a reminder.${legend}`}</Text>;
 }

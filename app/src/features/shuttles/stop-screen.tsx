@@ -10,10 +10,11 @@ import {
 import { findStop } from '@campus/core/features/shuttles/next-buses';
 import { getRouteName } from '@campus/core/features/shuttles/route-name';
 import { describeHeadsign, describePickup } from '@campus/core/features/shuttles/wording';
+import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useCampus, useDevice, useNow } from '../../data';
-import type { Screens } from '../../shell';
+import { type Screens, useGo } from '../../shell';
 import { Chips, IconButton, ListScreen } from '../../ui';
 import { ReminderSheet } from '../reminders/reminder-sheet';
 import { useReminders } from '../reminders/use-reminders';
@@ -29,6 +30,7 @@ function StopDepartures({ timetable, stop }: { timetable: Timetable; stop: Shutt
   const { zone } = useCampus();
   const { links } = useDevice();
   const now = useNow();
+  const go = useGo();
   const reminders = useReminders();
   const [routeId, setRouteId] = useState<string>();
   const [selected, setSelected] = useState<Departure>();
@@ -52,6 +54,11 @@ function StopDepartures({ timetable, stop }: { timetable: Timetable; stop: Shutt
         refreshable
         actions={
           <>
+            <IconButton
+              label="Show on map"
+              icon={MapIcon}
+              onPress={() => go('Map', { route: schedules.routes[0]?.id, stop: stop.id })}
+            />
             <IconButton label="Directions" icon={Navigation} onPress={() => links.openMaps(stop)} />
             <FavoriteButton stop={stop} />
           </>

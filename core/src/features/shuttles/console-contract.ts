@@ -7,6 +7,7 @@ const period = { firstDate: isoDate, lastDate: isoDate };
 
 const timetableSummary = z.object({
   ...period,
+  status: z.enum(['upcoming', 'current', 'expiring', 'expired']),
   fileName: z.string(),
   importedAt: instant,
   importedBy: z.string(),

@@ -1,6 +1,7 @@
 import { getConfig } from '@campus/core/features/config/contract';
 import { createContentHistory } from '../../content/content-table';
 import { createFlags } from '../../content/flags';
+import { createSearchTextFunction } from '../../db/search-text';
 import type { Feature } from '../../feature';
 import { heldRoute } from '../../http/held-route';
 
@@ -8,6 +9,7 @@ export const config: Feature = {
   migrations: {
     '0001-content-history': { up: createContentHistory },
     '0002-flags': { up: createFlags },
+    '0003-search-text': { up: createSearchTextFunction },
   },
   routes(context) {
     const { campus, flags, identity, courses, billing, mailer } = context;

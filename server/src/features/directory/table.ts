@@ -8,21 +8,10 @@ declare module '../../db/database' {
   }
 }
 
-/**
- * `search_text` does in the database what core's `searchText` does to a query, so that the indexes follow
- * every write, whatever makes it.
- */
+/** `search_name` is a generated column, so the indexes follow every write, from an import or an editor. */
 export async function createDirectory(db: Kysely<unknown>): Promise<void> {
   await createContentTable(db, 'directory');
   await sql`
-    create function search_text(text) returns text language sql immutable strict parallel safe return
-      btrim(regexp_replace(
-        replace(replace(replace(replace(
-          translate(
-            lower(regexp_replace(normalize($1, nfkd), '[\\u0300-\\u036f''‘’ʼ\\u0060]', '', 'g')),
-            'ØŁĐÐÆŒÞøłđðı', 'olddæœþolddi'),
-          'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), 'þ', 'th'),
-        '[^a-z0-9\\u00c0-\\u1fff\\u3040-\\U0010ffff]+', ' ', 'g'));
     create function surname_first(text) returns text language sql immutable strict parallel safe return
       split_part($1, ' ', -1) || ' ' || $1;
     create function name_words(text) returns tsvector language sql immutable strict parallel safe return

@@ -1,14 +1,13 @@
 import { campusFormat } from '@campus/core/campus-format';
-import { dateAt, daysBetween } from '@campus/core/campus-time';
+import { dateAt } from '@campus/core/campus-time';
 import type { Finding } from '@campus/core/content/finding';
 import type { Store } from '../../context';
 import { spanOf } from './service-calendar';
-
-const WARNING_DAYS = 14;
+import { getTimetableStatus } from './timetable-status';
 
 const common = { group: 'Shuttle timetable', area: 'shuttles', link: '/timetable' } as const;
 
-async function runningOut({ db, campus, clock }: Store): Promise<Finding[]> {
+async function checkExpiry({ db, campus, clock }: Store): Promise<Finding[]> {
   const period = spanOf(await db.selectFrom('shuttleRoutes').select(['firstDate', 'lastDate']).execute());
   if (!period) {
     const detail = "Upload a GTFS zip, or put its files in the campus folder's gtfs directory.";
@@ -22,8 +21,8 @@ async function runningOut({ db, campus, clock }: Store): Promise<Finding[]> {
       },
     ];
   }
-  const daysLeft = daysBetween(dateAt(campus.zone, clock.now()), period.lastDate);
-  if (daysLeft > WARNING_DAYS) return [];
+  const status = getTimetableStatus(period, dateAt(campus.zone, clock.now()));
+  if (status !== 'expiring' && status !== 'expired') return [];
   const day = campusFormat(campus.zone, campus.profile.locale, campus.profile.currency).date(
     period.lastDate,
     'withYear',
@@ -33,13 +32,13 @@ async function runningOut({ db, campus, clock }: Store): Promise<Finding[]> {
       ...common,
       key: `timetable-ends ${period.lastDate}`,
       urgent: true,
-      title: `The shuttle timetable ${daysLeft < 0 ? 'ran' : 'runs'} out on ${day}`,
+      title: `The shuttle timetable ${status === 'expired' ? 'ran' : 'runs'} out on ${day}`,
       detail: 'After that day the app shows no buses. Upload the next GTFS zip.',
     },
   ];
 }
 
-async function folderTrouble({ db }: Store): Promise<Finding[]> {
+async function checkGtfsDirectory({ db }: Store): Promise<Finding[]> {
   const folder = await db.selectFrom('shuttleFolder').selectAll().executeTakeFirst();
   const inForce = await db.selectFrom('shuttleImport').select('importedAt').executeTakeFirst();
   if (!folder?.trouble || (inForce && inForce.importedAt > folder.readAt)) return [];
@@ -50,5 +49,5 @@ async function folderTrouble({ db }: Store): Promise<Finding[]> {
 }
 
 export async function timetableFindings(store: Store): Promise<Finding[]> {
-  return [...(await runningOut(store)), ...(await folderTrouble(store))];
+  return [...(await checkExpiry(store)), ...(await checkGtfsDirectory(store))];
 }

@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { heldRoute } from '../../http/held-route';
 import { type Route, route } from '../../http/route';
 import { runsOn, spanOf } from './service-calendar';
+import { getTimetableStatus } from './timetable-status';
 import { timetableOfDays } from './timetable-of-days';
 
 /** Yesterday, for its trips past midnight, then today and a week more. */
@@ -34,6 +35,7 @@ export function shuttleRoutes(context: Context): Route[] {
     return {
       ...origin,
       ...period,
+      status: getTimetableStatus(period, today),
       importedAt: origin.importedAt.toISOString(),
       zone: rows[0].schedule.zone,
       routes,

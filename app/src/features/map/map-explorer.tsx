@@ -17,7 +17,7 @@ import { useRouteOverlay } from './shuttles/use-route-overlay';
 import { useAndroidBack } from './use-android-back';
 import { useFilteredBuildings } from './use-filtered-buildings';
 import { useMapFocus } from './use-map-focus';
-import { createLocationMarker } from './use-my-location';
+import { createLocationPin } from './use-my-location';
 import { CampusMap } from './view/campus-map';
 
 const NO_BUILDINGS: Building[] = [];
@@ -88,7 +88,7 @@ export function MapExplorer({ onFail, ...params }: Screens['Map'] & { onFail: ()
       buildings={shuttle.route ? NO_BUILDINGS : buildings}
       selected={selected}
       lines={shuttle.lines}
-      markers={myPosition ? [...shuttle.markers, createLocationMarker(myPosition)] : shuttle.markers}
+      pins={myPosition ? [...shuttle.pins, createLocationPin(myPosition)] : shuttle.pins}
       focus={focus}
       onSelectBuilding={selectBuilding}
       onPress={() => setSelection({ route: params.route })}

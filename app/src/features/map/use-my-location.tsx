@@ -2,9 +2,8 @@ import type { Position } from '@campus/core/geo';
 import { useMutation } from '@tanstack/react-query';
 import { useDevice } from '../../data';
 import type { LocationResult } from '../../device/device';
-import type { MapMarker } from '../../device/map-view';
 import { type Action, toast } from '../../ui';
-import { LocationDot } from './view/pins';
+import { LocationDot, type MapPin } from './view/pins';
 
 interface MyLocation {
   /** Undefined before the first request and during each request. */
@@ -36,6 +35,6 @@ export function useOpenSettingsAction(): Action {
   };
 }
 
-export function createLocationMarker(position: Position): MapMarker {
-  return { id: 'my-location', position, content: <LocationDot /> };
+export function createLocationPin(position: Position): MapPin {
+  return { id: 'my-location', position, label: '', render: () => <LocationDot /> };
 }

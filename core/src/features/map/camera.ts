@@ -23,7 +23,7 @@ export const MAX_ZOOM = 19;
 export const BUILDING_ZOOM = 17;
 
 const WORLD_SIZE = 512;
-const FIT_MARGIN = 44;
+const FIT_MARGIN = 56;
 
 /** Web Mercator, as MapLibre draws it. */
 export function project({ lat, lng }: Position, zoom: number): Pixel {

@@ -1,5 +1,10 @@
 import type { BuildingFields } from '@campus/core/features/buildings/content';
-import { type BuildingKind, buildingKinds, type Closure, type OpeningPeriod } from '@campus/core/features/buildings/contract';
+import {
+  type BuildingKind,
+  buildingKinds,
+  type Closure,
+  type OpeningPeriod,
+} from '@campus/core/features/buildings/contract';
 import { parseHours } from '@campus/core/features/buildings/parse-hours';
 import type { SourceRecord } from '../../imports/content-import';
 import type { Reading } from '../../imports/reading';
@@ -26,13 +31,15 @@ const kinds: CellReader<BuildingKind[]> = (cell) =>
 
 const weeklyHours: CellReader<OpeningPeriod[]> = (cell) => {
   const periods = parseHours(cell);
-  if (!periods) throw new BadCell(`"${cell}" can't be read as hours. Write them as Mon-Fri 08:00-22:00; Sat 10am-2pm.`);
+  if (!periods)
+    throw new BadCell(`"${cell}" can't be read as hours. Write them as Mon-Fri 08:00-22:00; Sat 10am-2pm.`);
   return periods;
 };
 
 const closures: CellReader<Closure[]> = (cell, order) =>
   list(cell).map((item) => {
-    const [, from = item, to = from, reason = ''] = /^([^\s:]+)(?: (?:to|[-–]) ([^\s:]+))?:? ?(.*)$/.exec(item) ?? [];
+    const [, from = item, to = from, reason = ''] =
+      /^([^\s:]+)(?: (?:to|[-–]) ([^\s:]+))?:? ?(.*)$/.exec(item) ?? [];
     return { from: date(from, order), to: date(to, order), reason };
   });
 
@@ -41,15 +48,27 @@ export const buildingColumns = {
   name: required(['Name', 'Building name', 'Bldg name', 'Building', 'Title'], text, 'Main Library'),
   lat: required(['Latitude', 'Lat', 'Y'], decimal, '40.1047'),
   lng: required(['Longitude', 'Lng', 'Lon', 'Long', 'X'], decimal, '-88.2290'),
-  aliases: optional(['Aliases', 'Alias', 'Nicknames', 'Nickname', 'Other names'], list, 'Library; The Stacks'),
-  kinds: optional(['Kinds', 'Kind', 'Category', 'Type', 'Use', 'Usage', 'Bldg usage'], kinds, 'library; study'),
+  aliases: optional(
+    ['Aliases', 'Alias', 'Nicknames', 'Nickname', 'Other names'],
+    list,
+    'Library; The Stacks',
+  ),
+  kinds: optional(
+    ['Kinds', 'Kind', 'Category', 'Type', 'Use', 'Usage', 'Bldg usage'],
+    kinds,
+    'library; study',
+  ),
   address: optional(['Address', 'Street address', 'Primary address'], text, '1 College Road'),
   weeklyHours: optional(['Weekly hours'], weeklyHours, 'Mon-Fri 08:00-02:00; Sat 10:00-18:00'),
   closures: optional(['Closures', 'Closed dates'], closures, '2030-12-24 to 2030-12-31 Winter break'),
   hours: optional(['Hours', 'Opening hours', 'Hours note'], paragraphs, 'Card access after 22:00'),
   departments: optional(['Departments', 'Department', 'Occupants'], list, 'Archives; Writing Center'),
-  accessibility: optional(['Accessibility', 'Accessibility notes'], paragraphs, 'Level entrance on the east side'),
-  photoUrl: optional(['Photo URL', 'Photo', 'Image URL', 'Image'], text),
+  accessibility: optional(
+    ['Accessibility', 'Accessibility notes'],
+    paragraphs,
+    'Level entrance on the east side',
+  ),
+  photoUrl: optional(['Photo URL', 'Photo address', 'Photo', 'Image URL', 'Image'], text),
   photoAlt: optional(['Photo description', 'Photo alt', 'Alt text'], text),
 };
 
@@ -61,7 +80,8 @@ export function buildingKey({ code, name }: { code?: string | null; name: string
 export async function* readBuildingTable(reading: Reading): AsyncIterable<SourceRecord<BuildingFields>> {
   const rows = readTable(reading, {
     columns: buildingColumns,
-    keyOf: ({ code, name }) => (code || (code === null && name) ? buildingKey({ code, name: name ?? '' }) : undefined),
+    keyOf: ({ code, name }) =>
+      code || (code === null && name) ? buildingKey({ code, name: name ?? '' }) : undefined,
   });
   for await (const { line, row } of rows) {
     const fields: BuildingFields = {

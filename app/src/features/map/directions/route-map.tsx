@@ -6,13 +6,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useMemo } from 'react';
 import { Platform } from 'react-native';
-import type { MapMarker } from '../../../device/map-view';
 import { useGoBack } from '../../../shell';
 import { IconButton, Inline, Stack, useColors } from '../../../ui';
 import { useBuildings } from '../../buildings/queries';
-import { createLocationMarker } from '../use-my-location';
+import { createLocationPin } from '../use-my-location';
 import { CampusMap } from '../view/campus-map';
-import { BuildingPin } from '../view/pins';
+import { createBuildingPin } from '../view/use-building-pins';
 import type { Directions } from './use-directions';
 
 interface RouteMapProps {
@@ -22,14 +21,6 @@ interface RouteMapProps {
   header: ReactNode;
   panel: ReactNode;
   onFail: () => void;
-}
-
-function createOriginMarker(origin: Building): MapMarker {
-  return {
-    id: 'origin',
-    position: origin,
-    content: <BuildingPin building={origin} selected={false} showLabel />,
-  };
 }
 
 export function RouteMap({
@@ -55,7 +46,9 @@ export function RouteMap({
       route && buildings ? findLandmarks(route, buildings).filter((building) => building !== origin) : [],
     [route, buildings, origin],
   );
-  const startMarker = origin ? createOriginMarker(origin) : start && createLocationMarker(start);
+  const startPin = origin
+    ? { ...createBuildingPin(origin, false), id: 'origin' }
+    : start && createLocationPin(start);
 
   return (
     <CampusMap
@@ -84,7 +77,7 @@ export function RouteMap({
       buildings={landmarks}
       selected={destination}
       lines={lines}
-      markers={startMarker ? [startMarker] : []}
+      pins={startPin ? [startPin] : []}
       focus={focus}
       onFail={onFail}
     />

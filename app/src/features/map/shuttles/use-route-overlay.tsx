@@ -1,3 +1,4 @@
+import { PIN_SIZE, SELECTED_PIN_SIZE } from '@campus/core/features/map/label-layout';
 import type { OverlayLine } from '@campus/core/features/map/overlay-style';
 import { positionAt } from '@campus/core/features/map/packed-line';
 import {
@@ -11,18 +12,14 @@ import { readableColor } from 'color2k';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import { type ReactNode, useMemo } from 'react';
 import { usePublic } from '../../../data';
-import type { MapMarker } from '../../../device/map-view';
 import { useSetParams } from '../../../shell';
-import { Pin } from '../view/pins';
-
-/** On a route with more stops, labels would overlap, so only the selected stop has one. */
-const MAX_LABELLED_STOPS = 12;
+import { type MapPin, Pin } from '../view/pins';
 
 interface RouteOverlay {
   route: ScheduledRoute | undefined;
   stop: ShuttleStop | undefined;
   lines: OverlayLine[];
-  markers: MapMarker[];
+  pins: MapPin[];
   focus: Position[];
 }
 
@@ -35,7 +32,7 @@ function StopPin({
   selected: boolean;
   label?: string;
 }): ReactNode {
-  const size = selected ? 38 : 24;
+  const size = selected ? SELECTED_PIN_SIZE : PIN_SIZE;
   return (
     <Pin size={size} color={color} label={label}>
       <BusFront color={readableColor(color)} size={size / 2} />
@@ -48,7 +45,7 @@ function listRouteStops(route: ScheduledRoute, stops: readonly ShuttleStop[]): S
   return stops.filter(({ id }) => stopIds.has(id));
 }
 
-/** The lines and stop markers of one shuttle route. All are empty for a missing or unknown `routeId`. */
+/** The lines and stop pins of one shuttle route. All are empty for a missing or unknown `routeId`. */
 export function useRouteOverlay(routeId: string | undefined, stopId: string | undefined): RouteOverlay {
   const setParams = useSetParams<'Map'>();
   const timetable = usePublic(getTimetable, {}, { enabled: !!routeId }).data;
@@ -74,17 +71,18 @@ export function useRouteOverlay(routeId: string | undefined, stopId: string | un
     [selectedStop, stops, lines],
   );
 
-  function createStopMarker(stop: ShuttleStop, color: string): MapMarker {
+  function createStopPin(stop: ShuttleStop, color: string): MapPin {
     const selected = stop === selectedStop;
-    const showLabel = selected || stops.length <= MAX_LABELLED_STOPS;
     return {
       id: `stop-${stop.id}`,
       position: stop,
-      content: <StopPin color={color} selected={selected} label={showLabel ? stop.name : undefined} />,
+      label: stop.name,
+      selected,
+      render: (label) => <StopPin color={color} selected={selected} label={label} />,
       action: { label: `${stop.name} stop`, onPress: () => setParams({ stop: stop.id }) },
     };
   }
 
-  const markers = route ? stops.map((stop) => createStopMarker(stop, route.color)) : [];
-  return { route, stop: selectedStop, lines, markers, focus };
+  const pins = route ? stops.map((stop) => createStopPin(stop, route.color)) : [];
+  return { route, stop: selectedStop, lines, pins, focus };
 }

@@ -15,10 +15,14 @@ const OVERSCAN = 120;
 
 export type ClusterIndex = Supercluster<{ building: Building }>;
 
-export type MapPoint = { id: string; position: Position } & (
-  | { type: 'building'; building: Building }
-  | { type: 'cluster'; count: number; shortCount: string | number; expansionZoom: number }
-);
+export interface Cluster {
+  id: string;
+  position: Position;
+  count: number;
+  /** Such as "1.2k". */
+  shortCount: string | number;
+  expansionZoom: number;
+}
 
 export function createClusterIndex(buildings: readonly Building[]): ClusterIndex {
   const index: ClusterIndex = new Supercluster({ radius: CLUSTER_RADIUS, maxZoom: BUILDING_ZOOM });
@@ -31,25 +35,28 @@ export function createClusterIndex(buildings: readonly Building[]): ClusterIndex
   );
 }
 
-export function createBuildingPoint(building: Building): MapPoint {
-  return { type: 'building', id: building.id, position: building, building };
-}
-
 export function listVisiblePoints(
   index: ClusterIndex,
   camera: Camera,
-  size: Pick<Viewport, 'width' | 'height'>,
-): MapPoint[] {
-  const features = index.getClusters(getVisibleBounds(camera, size, OVERSCAN), camera.zoom);
-  return features.map(({ geometry, properties }) => {
-    if (!('cluster' in properties)) return createBuildingPoint(properties.building);
-    return {
-      type: 'cluster',
-      id: `cluster-${properties.cluster_id}`,
-      position: positionAt(geometry.coordinates),
-      count: properties.point_count,
-      shortCount: properties.point_count_abbreviated,
-      expansionZoom: index.getClusterExpansionZoom(properties.cluster_id),
-    };
-  });
+  viewport: Viewport,
+): { buildings: Building[]; clusters: Cluster[] } {
+  const buildings: Building[] = [];
+  const clusters: Cluster[] = [];
+  const bounds = getVisibleBounds(camera, viewport, OVERSCAN);
+  // A camera animation can end a rounding error below its target zoom, which `getClusters` would floor.
+  const zoom = Number(camera.zoom.toFixed(2));
+  for (const { geometry, properties } of index.getClusters(bounds, zoom)) {
+    if ('cluster' in properties) {
+      clusters.push({
+        id: `cluster-${properties.cluster_id}`,
+        position: positionAt(geometry.coordinates),
+        count: properties.point_count,
+        shortCount: properties.point_count_abbreviated,
+        expansionZoom: index.getClusterExpansionZoom(properties.cluster_id),
+      });
+    } else {
+      buildings.push(properties.building);
+    }
+  }
+  return { buildings, clusters };
 }

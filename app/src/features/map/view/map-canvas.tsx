@@ -1,15 +1,18 @@
 import type { Building } from '@campus/core/features/buildings/contract';
 import type { Viewport } from '@campus/core/features/map/camera';
 import type { BaseMap } from '@campus/core/features/map/contract';
+import { layOutLabels } from '@campus/core/features/map/label-layout';
 import { mapColors } from '@campus/core/features/map/map-colors';
 import { baseMapShapes, baseMapSource } from '@campus/core/features/map/map-style';
 import { createOverlaySource, type OverlayLine } from '@campus/core/features/map/overlay-style';
+import { listStreetAnchors } from '@campus/core/features/map/street-labels';
 import type { Position } from '@campus/core/geo';
 import { type ReactNode, useMemo } from 'react';
-import type { MapMarker } from '../../../device/map-view';
 import { useMapView } from '../../../shell';
 import { useTheme } from '../../../ui';
-import { useBuildingMarkers } from './use-building-markers';
+import { createMarkers } from './create-markers';
+import type { MapPin } from './pins';
+import { useBuildingPins } from './use-building-pins';
 import { useMapCamera } from './use-map-camera';
 
 const CAMERA_ANIMATION_MS = 450;
@@ -20,7 +23,7 @@ export interface MapContent {
   selected: Building | undefined;
   lines: readonly OverlayLine[];
   /** Drawn above the buildings. */
-  markers: readonly MapMarker[];
+  pins: readonly MapPin[];
   /** The positions to keep in view. */
   focus: readonly Position[];
   onSelectBuilding?: (building: Building) => void;
@@ -29,8 +32,7 @@ export interface MapContent {
 }
 
 export function MapCanvas(props: MapContent & { map: BaseMap; viewport: Viewport }): ReactNode {
-  const { map, viewport, buildings, selected, lines, markers, focus, onSelectBuilding, onPress, onFail } =
-    props;
+  const { map, viewport, buildings, selected, lines, pins, focus, onSelectBuilding, onPress, onFail } = props;
   const { View: MapView } = useMapView();
   const { dark, colors, reducedMotion } = useTheme();
   const camera = useMapCamera(focus, viewport);
@@ -40,7 +42,8 @@ export function MapCanvas(props: MapContent & { map: BaseMap; viewport: Viewport
     () => [baseSource, createOverlaySource(lines, colors.card)],
     [baseSource, lines, colors],
   );
-  const buildingMarkers = useBuildingMarkers({
+  const streetAnchors = useMemo(() => listStreetAnchors(map), [map]);
+  const buildingPins = useBuildingPins({
     buildings,
     selected,
     viewport,
@@ -48,12 +51,14 @@ export function MapCanvas(props: MapContent & { map: BaseMap; viewport: Viewport
     onSelectBuilding,
     onExpandCluster: camera.moveTo,
   });
+  const allPins = [...buildingPins, ...pins];
+  const labelLayout = layOutLabels(allPins, streetAnchors, camera.current, viewport);
 
   return (
     <MapView
       background={mapColors(dark).land}
       sources={sources}
-      markers={[...buildingMarkers, ...markers]}
+      markers={createMarkers(allPins, labelLayout)}
       camera={camera.target}
       moveMilliseconds={reducedMotion ? 0 : CAMERA_ANIMATION_MS}
       onCameraChange={camera.setCurrent}

@@ -1,12 +1,16 @@
 import type { Building, BuildingKind } from '@campus/core/features/buildings/contract';
-import { LABEL_LINE_HEIGHT, LABEL_WIDTH, PIN_SIZE } from '@campus/core/features/map/label-layout';
-import { mapColors } from '@campus/core/features/map/map-colors';
-import { memo, type ReactNode } from 'react';
+import { type LabelledPin, PIN_SIZE, SELECTED_PIN_SIZE } from '@campus/core/features/map/label-layout';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { MapMarker } from '../../../device/map-view';
 import { Icon, radius, Text, TOUCH_TARGET, useColors, useTheme } from '../../../ui';
 import { getBuildingIcon } from '../../buildings/kind-icons';
+import { PinLabel } from './labels';
 
-const SELECTED_PIN_SIZE = 40;
+export interface MapPin extends LabelledPin, Pick<MapMarker, 'action'> {
+  /** `label` is undefined if it would overlap a pin or another label. */
+  render: (label: string | undefined) => ReactElement;
+}
 
 const kindColors: Record<BuildingKind | 'other', { light: string; dark: string }> = {
   dining: { light: '#C2570C', dark: '#F5A56B' },
@@ -27,25 +31,6 @@ interface PinProps {
   children?: ReactNode;
 }
 
-/** Map labels keep their size at any text scale. The building list shows the same names in scalable text. */
-function PinLabel({ text, pinSize }: { text: string; pinSize: number }): ReactNode {
-  const textShadowColor = mapColors(useTheme().dark).land;
-  return (
-    <View style={[styles.labelBox, { top: (TOUCH_TARGET + pinSize) / 2 }]}>
-      <Text
-        kind="caption"
-        bold
-        centered
-        lines={2}
-        allowFontScaling={false}
-        style={[styles.label, { textShadowColor }]}
-      >
-        {text}
-      </Text>
-    </View>
-  );
-}
-
 export function Pin({ size, color, borderColor, label, children }: PinProps): ReactNode {
   const { card } = useColors();
   const disc = { minWidth: size, height: size, backgroundColor: color, borderColor: borderColor ?? card };
@@ -60,23 +45,19 @@ export function Pin({ size, color, borderColor, label, children }: PinProps): Re
 interface BuildingPinProps {
   building: Building;
   selected: boolean;
-  showLabel: boolean;
+  label: string | undefined;
 }
 
 export const BuildingPin = memo(function BuildingPin({
   building,
   selected,
-  showLabel,
+  label,
 }: BuildingPinProps): ReactNode {
   const { dark, colors } = useTheme();
   const size = selected ? SELECTED_PIN_SIZE : PIN_SIZE;
   const kindColor = kindColors[building.kinds[0] ?? 'other'][dark ? 'dark' : 'light'];
   return (
-    <Pin
-      size={size}
-      color={selected ? colors.brand : kindColor}
-      label={showLabel ? building.name : undefined}
-    >
+    <Pin size={size} color={selected ? colors.brand : kindColor} label={label}>
       <Icon icon={getBuildingIcon(building)} tone="onBrand" size={size / 2} />
     </Pin>
   );
@@ -110,8 +91,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     boxShadow: '0 1px 3px #0C121B40',
   },
-  labelBox: { position: 'absolute', left: (TOUCH_TARGET - LABEL_WIDTH) / 2, width: LABEL_WIDTH },
-  label: { fontSize: 11, lineHeight: LABEL_LINE_HEIGHT, textShadowRadius: 3 },
   count: { fontSize: 12, lineHeight: 16, paddingHorizontal: 3 },
   halo: { borderRadius: radius.round, backgroundColor: '#1A73E82E' },
 });

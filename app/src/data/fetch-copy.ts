@@ -1,4 +1,3 @@
-import { createClient } from '@campus/core/api/client';
 import type { Endpoint, Input, Output } from '@campus/core/api/endpoint';
 import type { Instant } from '@campus/core/campus-time';
 import type { Session } from '@campus/core/features/accounts/session';
@@ -20,24 +19,22 @@ export async function fetchCopy<E extends Endpoint>(
   { device, session }: { device: Device; session: Session },
   endpoint: E,
   input: Input<E>,
-  last: Copy<Output<E>> | undefined,
+  cached: Copy<Output<E>> | undefined,
 ): Promise<Copy<Output<E>>> {
   if (endpoint.access !== 'public')
     return { value: await session.call(endpoint, input), fetchedAt: device.now() };
 
-  const knownEtag = last?.readBy === device.appVersion ? last.etag : undefined;
-  let etag = knownEtag;
-  let unchanged = false;
-  const call = createClient(async (path, request) => {
-    const headers = { ...request.headers, ...(knownEtag && { 'if-none-match': knownEtag }) };
-    const response = await fetch(device.serverUrl + path, { ...request, headers });
-    unchanged = response.status === NOT_MODIFIED;
-    if (response.ok) etag = response.headers.get('etag') ?? undefined;
-    return response;
-  });
-  const value = await call(endpoint, input).catch((error: unknown) => {
-    if (unchanged && last) return last.value;
+  const cachedEtag = cached?.readBy === device.appVersion ? cached.etag : undefined;
+  let response: Response | undefined;
+  try {
+    const value = await session.call(endpoint, input, {
+      headers: cachedEtag ? { 'if-none-match': cachedEtag } : undefined,
+      onResponse: (received) => (response = received),
+    });
+    const etag = response?.headers.get('etag') ?? undefined;
+    return { value, etag, readBy: device.appVersion, fetchedAt: device.now() };
+  } catch (error) {
+    if (cached && response?.status === NOT_MODIFIED) return { ...cached, fetchedAt: device.now() };
     throw error;
-  });
-  return { value, etag, readBy: device.appVersion, fetchedAt: device.now() };
+  }
 }

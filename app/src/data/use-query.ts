@@ -1,11 +1,18 @@
 import type { RoleAccess } from '@campus/core/access';
 import type { Endpoint, Input, Output } from '@campus/core/api/endpoint';
+import { hasCode, UnreachableError } from '@campus/core/api/errors';
 import type { Instant } from '@campus/core/campus-time';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { withdrawsCopy } from './cache';
 import { useVerdict } from './use-campus';
 import { useObservable, useRuntime } from './use-runtime';
+
+const OUTAGE_RETRY_INTERVAL_MS = 30_000;
+
+/** A device that is offline is left out: it refetches when it reconnects. */
+const isOutage = (error: unknown): boolean =>
+  onlineManager.isOnline() && (error instanceof UnreachableError || hasCode(error, 'unavailable'));
 
 export interface Query<T> {
   /** The last good copy. It outlasts a failed refresh. */
@@ -34,6 +41,7 @@ export function useCached<E extends Endpoint>(
   const result = useQuery({
     ...cache.optionsFor(endpoint, input),
     enabled,
+    refetchInterval: ({ state }) => isOutage(state.error) && OUTAGE_RETRY_INTERVAL_MS,
     ...(transient && { persister: undefined, gcTime: 0, placeholderData: keepPreviousData }),
   });
   const { data, error, refetch } = result;

@@ -24,11 +24,11 @@ interface CardProps {
   children?: ReactNode;
 }
 
-function CardHeader({ title, icon, tone, onPress, label }: CardProps): ReactNode {
+function CardHeader({ title, icon, tone = 'brand', onPress, label }: CardProps): ReactNode {
   const content = (
     <>
       {icon && <IconDisc icon={icon} tone={tone} />}
-      <Text kind="strong" heading={2} style={styles.title}>
+      <Text kind="strong" tone={icon && tone} heading={2} style={styles.title}>
         {title}
       </Text>
     </>

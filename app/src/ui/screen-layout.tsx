@@ -5,7 +5,7 @@ import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
-import { Stack } from './layout';
+import { Inline, Stack } from './layout';
 import { ScreenFrame } from './screen-frame';
 import { Text } from './text';
 import { space, TOUCH_TARGET, useColors } from './theme';
@@ -45,14 +45,17 @@ function Bar({
   );
 }
 
-export function ScreenTitle({ title, subtitle }: Pick<ScreenState, 'title' | 'subtitle'>): ReactNode {
+export function ScreenTitle({ title, subtitle, illustration }: ScreenState): ReactNode {
   return (
-    <Stack gap="xs" style={styles.title}>
-      <Text kind={title.length > LONG_TITLE ? 'headline' : 'title'} heading={1}>
-        {title}
-      </Text>
-      {!!subtitle && <Text tone="muted">{subtitle}</Text>}
-    </Stack>
+    <Inline align="stretch">
+      <Stack gap="xs" style={styles.title}>
+        <Text kind={title.length > LONG_TITLE ? 'headline' : 'title'} heading={1}>
+          {title}
+        </Text>
+        {!!subtitle && <Text tone="muted">{subtitle}</Text>}
+      </Stack>
+      {!!illustration && <View style={styles.illustration}>{illustration}</View>}
+    </Inline>
   );
 }
 
@@ -83,6 +86,7 @@ const styles = StyleSheet.create({
   // These line the icons up with the content's edges.
   back: { marginLeft: -space.md },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
-  title: { paddingBottom: space.xs },
+  title: { flexShrink: 1, paddingBottom: space.xs },
+  illustration: { flex: 1, marginRight: space.lg, marginBottom: -space.md },
   footer: { paddingVertical: space.md },
 });

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Stack } from './layout';
 import { ScreenLayout, ScreenTitle } from './screen-layout';
@@ -13,6 +14,8 @@ interface ScreenProps extends ScreenOptions {
 
 export function Screen({ fill, children, ...options }: ScreenProps): ReactNode {
   const screen = useScreen(options);
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
   return (
     <ScreenLayout screen={screen} titleInBar={fill}>
       {fill ? (
@@ -20,7 +23,7 @@ export function Screen({ fill, children, ...options }: ScreenProps): ReactNode {
           {children}
         </Stack>
       ) : (
-        <ScrollView {...screen.scrollProps}>
+        <ScrollView ref={scrollView} {...screen.scrollProps}>
           <Stack style={[screen.column, styles.content]}>
             <ScreenTitle {...screen} />
             {children}

@@ -7,8 +7,9 @@ import { type Action, Button } from './button';
 import { Icon } from './icon';
 import { useAnnounce } from './status';
 import { Text } from './text';
-import { radius, space, TOUCH_TARGET, useColors } from './theme';
+import { radius, space, TOUCH_TARGET, useColors, useTheme } from './theme';
 
+const ANIMATION_MS = 200;
 const SHOWN_MS = 5000;
 const SHOWN_WITH_ACTION_MS = 12_000;
 
@@ -59,9 +60,15 @@ const config: ToastConfig = {
 };
 
 export function Toasts(): ReactNode {
+  const duration = useTheme().reducedMotion ? 0 : ANIMATION_MS;
   // Below the bar, so that Back stays in reach.
   return (
-    <Toast type="message" config={config} topOffset={useSafeAreaInsets().top + TOUCH_TARGET + space.md} />
+    <Toast
+      type="message"
+      config={config}
+      animationConfig={{ type: 'timing', duration }}
+      topOffset={useSafeAreaInsets().top + TOUCH_TARGET + space.md}
+    />
   );
 }
 

@@ -10,6 +10,8 @@ export interface ScreenOptions {
   /** Defaults to the title that the feature gave the screen. */
   title?: string;
   subtitle?: string;
+  /** Fills the space beside the title, and rests on the content's top edge. */
+  illustration?: ReactNode;
   /** Shown in the bar until the title scrolls up to take its place. */
   barTitle?: string;
   /** Icon buttons for the bar. */

@@ -5,53 +5,54 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { useCampus, useNow, useZoneNote } from '../../data';
 import { useIsFirstLaunch, usePersona } from '../../session';
-import { CrashBoundary, useGo } from '../../shell';
-import { Button, Card, IconButton, Screen, Text } from '../../ui';
+import { useGo } from '../../shell';
+import { Button, EmptyState, IconButton, Screen, Text, useIsWide } from '../../ui';
 import { WelcomeScreen } from '../welcome/welcome-screen';
+import { CampusSkyline } from './campus-skyline';
+import { CardColumns } from './card-columns';
 import { useHomeCards } from './use-home-cards';
 
-function Today(): ReactNode {
+function HomeActions(): ReactNode {
+  const { emergencyNumbers } = useCampus().campus;
+  const go = useGo();
+  return (
+    <>
+      <IconButton label="Search" icon={Search} onPress={() => go('Search')} />
+      {emergencyNumbers.length > 0 && (
+        <IconButton label="Emergency numbers" icon={Siren} tone="danger" onPress={() => go('Emergency')} />
+      )}
+    </>
+  );
+}
+
+function Dashboard(): ReactNode {
   const { campus, zone, format } = useCampus();
   const zoneNote = useZoneNote();
-  const { cards } = useHomeCards();
+  const shownCards = useHomeCards().cards.flatMap(({ card, shown }) => (shown ? card : []));
+  const wide = useIsWide();
   const go = useGo();
   return (
     <Screen
-      barTitle={campus.shortName}
-      title={usePersona() === 'alumni' ? 'Welcome back' : 'Today'}
+      barTitle={usePersona() === 'alumni' ? `${campus.shortName} Alumni` : campus.shortName}
+      title="Today"
       subtitle={format.date(dateAt(zone, useNow()), 'long')}
+      illustration={<CampusSkyline />}
+      actions={<HomeActions />}
+      wide={wide}
       refreshable
-      actions={
-        <>
-          <IconButton label="Search" icon={Search} onPress={() => go('Search')} />
-          {campus.emergencyNumbers.length > 0 && (
-            <IconButton
-              label="Emergency numbers"
-              icon={Siren}
-              tone="danger"
-              onPress={() => go('Emergency')}
-            />
-          )}
-        </>
-      }
     >
       {zoneNote && (
         <Text kind="detail" tone="muted">
           {zoneNote}
         </Text>
       )}
-      {cards
-        .filter(({ shown }) => shown)
-        .map(({ card }) => (
-          <CrashBoundary key={card.id} name={`${card.id}-card`} Frame={Card}>
-            <card.Card />
-          </CrashBoundary>
-        ))}
+      <CardColumns cards={shownCards} columnCount={wide ? 2 : 1} />
+      {shownCards.length === 0 && <EmptyState icon={SlidersHorizontal} message="You've hidden every card" />}
       <Button kind="plain" label="Edit Home" icon={SlidersHorizontal} onPress={() => go('EditHome')} />
     </Screen>
   );
 }
 
 export function HomeScreen(): ReactNode {
-  return useIsFirstLaunch() ? <WelcomeScreen /> : <Today />;
+  return useIsFirstLaunch() ? <WelcomeScreen /> : <Dashboard />;
 }

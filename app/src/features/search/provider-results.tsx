@@ -4,9 +4,9 @@ import { useLazy, useOpenPath } from '../../shell';
 import type { SearchProvider, UseSearch } from '../../shell/feature';
 import { Button, Card, Divider, Row } from '../../ui';
 
-export const SHORTEST_QUERY = 2;
-const SHOWN_AT_FIRST = 3;
-const MOST_HITS = 20;
+export const MIN_QUERY_LENGTH = 2;
+const COLLAPSED_HIT_COUNT = 3;
+const MAX_HITS = 20;
 
 /** The count is undefined while a provider is still looking. */
 export type OnCount = (title: string, count: number | undefined) => void;
@@ -23,7 +23,7 @@ function Hits({
   onCount,
   useSearch,
 }: ResultsProps & { useSearch: UseSearch }): ReactNode {
-  const hits = useSearch(query)?.slice(0, MOST_HITS);
+  const hits = useSearch(query)?.slice(0, MAX_HITS);
   const openPath = useOpenPath();
   const { links } = useDevice();
   const [expandedFor, setExpandedFor] = useState<string>();
@@ -31,7 +31,7 @@ function Hits({
   useLayoutEffect(() => onCount(title, count), [onCount, title, count]);
   if (!hits?.length) return null;
 
-  const shown = expandedFor === query ? hits : hits.slice(0, SHOWN_AT_FIRST);
+  const shown = expandedFor === query ? hits : hits.slice(0, COLLAPSED_HIT_COUNT);
   const more = `Show ${hits.length - shown.length} more`;
   return (
     <Card title={title} icon={icon}>
@@ -65,7 +65,7 @@ const findNothing: UseSearch = () => [];
 
 export const ProviderResults = memo(function ProviderResults(props: ResultsProps): ReactNode {
   const { data, error } = useLazy(`search ${props.provider.title}`, props.provider);
-  if (props.query.length < SHORTEST_QUERY) return null;
+  if (props.query.length < MIN_QUERY_LENGTH) return null;
   if (data) return <Hits {...props} useSearch={data.loaded} />;
   return error && <Hits key="failed" {...props} useSearch={findNothing} />;
 });

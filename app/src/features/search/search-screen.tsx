@@ -5,27 +5,17 @@ import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { useOnline, useVerdict } from '../../data';
 import { useFeatures } from '../../shell';
 import { Banner, EmptyState, Screen, SearchField, Skeleton, Status } from '../../ui';
-import { type OnCount, ProviderResults, SHORTEST_QUERY } from './provider-results';
+import { MIN_QUERY_LENGTH, type OnCount, ProviderResults } from './provider-results';
 
-function Summary({ counts }: { counts: (number | undefined)[] }): ReactNode {
+/** Undefined while there is no hit yet and a provider is still loading. */
+function sumHitCounts(counts: (number | undefined)[]): number | undefined {
   const total = counts.reduce((sum: number, count = 0) => sum + count, 0);
-  const searching = total === 0 && counts.includes(undefined);
-  return (
-    <>
-      <Status message={searching ? 'Searching…' : `${total || 'No'} ${total === 1 ? 'result' : 'results'}`} />
-      {searching ? (
-        <Skeleton rows={2} />
-      ) : (
-        total === 0 && (
-          <EmptyState
-            icon={SearchX}
-            message="Nothing matches that"
-            detail="Check the spelling, or try fewer words."
-          />
-        )
-      )}
-    </>
-  );
+  return total === 0 && counts.includes(undefined) ? undefined : total;
+}
+
+function describeHitCount(hitCount: number | undefined): string {
+  if (hitCount === undefined) return 'Searching…';
+  return hitCount === 1 ? '1 result' : `${hitCount || 'No'} results`;
 }
 
 export function SearchScreen(): ReactNode {
@@ -33,28 +23,38 @@ export function SearchScreen(): ReactNode {
   const providers = useFeatures()
     .flatMap(({ search = [] }) => search)
     .filter((provider) => verdict(provider) === 'open');
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
+  const [input, setInput] = useState('');
+  const query = useDeferredValue(input.trim());
   const [counts, setCounts] = useState<Record<string, number | undefined>>({});
   const onCount: OnCount = useCallback(
-    (title, count) => setCounts((known) => ({ ...known, [title]: count })),
+    (title, count) => setCounts((previous) => ({ ...previous, [title]: count })),
     [],
   );
+  const hasQuery = query.length >= MIN_QUERY_LENGTH;
+  const hitCount = sumHitCounts(providers.map(({ title }) => counts[title]));
 
   return (
     <Screen>
-      <SearchField label="Search campus" value={typed} onChange={setTyped} autoFocus />
+      <SearchField label="Search campus" value={input} onChange={setInput} autoFocus />
       {!useOnline() && (
         <Banner tone="muted" icon={WifiOff} message="You're offline, so people are left out." />
       )}
-      {query.length < SHORTEST_QUERY ? (
+      {/* Always mounted: screen readers announce only changes to an existing live region. */}
+      <Status message={hasQuery ? describeHitCount(hitCount) : ''} />
+      {!hasQuery && (
         <EmptyState
           icon={Search}
           message="Find anything on campus"
           detail="Buildings, people, events, news, resources and shuttle stops."
         />
-      ) : (
-        <Summary counts={providers.map(({ title }) => counts[title])} />
+      )}
+      {hasQuery && hitCount === undefined && <Skeleton rows={2} />}
+      {hasQuery && hitCount === 0 && (
+        <EmptyState
+          icon={SearchX}
+          message="Nothing matches that"
+          detail="Check the spelling, or try fewer words."
+        />
       )}
       {providers.map((provider) => (
         <ProviderResults key={provider.title} provider={provider} query={query} onCount={onCount} />

@@ -120,9 +120,8 @@ export function createSession(host: SessionHost, program: Program): Session {
     adopt,
     async call(endpoint, input, options) {
       if (endpoint.access === 'public') {
-        const output = await callAsGuest(endpoint, input, options);
         if (signOutMayBeUntold) void tryTellingSignOut();
-        return output;
+        return callAsGuest(endpoint, input, options);
       }
       const userId = state.get().profile?.id;
       const client = await clientOf(userId);

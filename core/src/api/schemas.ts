@@ -22,13 +22,20 @@ export function requiredText(maxLength: number): Text {
 }
 
 export const id = requiredText(200);
-export const isoDate = z.iso.date('Enter a date');
+
+/** PostgreSQL has no year 0, and `toISOString` writes a year past 9999 in a format that it rejects. */
+const hasStorableYear = (value: string): boolean => /^(?!0000)\d{4}-/.test(value);
+
+export const isoDate = z.iso
+  .date({ abort: true, error: 'Enter a date' })
+  .check(z.refine(hasStorableYear, 'Check the year'));
 export const clockTime = z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time as HH:MM'));
 
 /** Always written in UTC with milliseconds, so that instants sort as text. */
-export const instant = z.iso
-  .datetime({ offset: true, abort: true, error: 'Enter a date and time' })
-  .check(z.overwrite((value) => new Date(value).toISOString()));
+export const instant = z.iso.datetime({ offset: true, abort: true, error: 'Enter a date and time' }).check(
+  z.overwrite((value) => new Date(value).toISOString()),
+  z.refine(hasStorableYear, 'Check the year'),
+);
 
 export const latitude = z
   .number('Enter a latitude')

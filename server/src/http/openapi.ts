@@ -5,12 +5,12 @@ import * as z from 'zod/mini';
 type JsonSchema = z.core.JSONSchema.BaseSchema;
 
 // The input side of a schema is what travels: outputs are transformed only after they arrive.
-const schemaOf = (schema: z.ZodMiniType): JsonSchema =>
+export const toJsonSchema = (schema: z.ZodMiniType): JsonSchema =>
   z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
 const json = (schema: object): object => ({ 'application/json': { schema } });
 
 function describeInput(endpoint: Endpoint): object {
-  const { properties = {}, required = [] } = schemaOf(endpoint.input);
+  const { properties = {}, required = [] } = toJsonSchema(endpoint.input);
   const pathNames = [...endpoint.path.matchAll(PATH_PARAMETER)].map(([, name]) => name);
   const inBody = (name: string): boolean => hasJsonBody(endpoint) && !pathNames.includes(name);
   const fields = Object.entries(properties);
@@ -42,7 +42,7 @@ function describeOperation(endpoint: Endpoint): object {
     security: access === 'public' ? [] : [{ accessToken: [] }],
     ...describeInput(endpoint),
     responses: {
-      200: { description: 'Success', content: produces ? { [produces]: {} } : json(schemaOf(output)) },
+      200: { description: 'Success', content: produces ? { [produces]: {} } : json(toJsonSchema(output)) },
       default: { $ref: '#/components/responses/error' },
     },
   };
@@ -63,7 +63,7 @@ export function describeApi(endpoints: readonly Endpoint[]): object {
       responses: {
         error: {
           description: 'A stable code and a sentence fit to show',
-          content: json(schemaOf(errorReply)),
+          content: json(toJsonSchema(errorReply)),
         },
       },
     },

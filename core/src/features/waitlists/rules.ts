@@ -12,14 +12,14 @@ export function isOpenOffer({ status, offerExpiresAt }: Standing, now: Instant):
   return status === 'offered' && (offerExpiresAt === null || Date.parse(offerExpiresAt) > now);
 }
 
-export type WaitlistNews = 'moved-up' | 'offered' | 'enrolled';
+export type WaitlistAlert = 'moved-up' | 'offered' | 'enrolled';
 
 /** What a student is told when an import changes their standing. Joining a list, or slipping down it, is no news. */
-export function waitlistNews(
+export function getWaitlistAlert(
   before: Omit<Standing, 'offerExpiresAt'> | null,
   after: Standing,
   now: Instant,
-): WaitlistNews | null {
+): WaitlistAlert | null {
   if (after.status === 'offered')
     return before?.status !== 'offered' && isOpenOffer(after, now) ? 'offered' : null;
   if (!before || before.status === 'enrolled') return null;

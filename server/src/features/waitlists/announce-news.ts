@@ -4,8 +4,8 @@ import type { Zone } from '@campus/core/campus-time';
 import {
   describeDeadline,
   type Standing,
-  waitlistNews,
-  type WaitlistNews,
+  getWaitlistAlert,
+  type WaitlistAlert,
 } from '@campus/core/features/waitlists/rules';
 import { sql } from 'kysely';
 import { formatOf } from '../schedule/format-of';
@@ -22,7 +22,7 @@ interface ChangedStanding extends Omit<Standing, 'offerExpiresAt'> {
 }
 
 function wordingOf(
-  news: WaitlistNews,
+  news: WaitlistAlert,
   course: string,
   { position, offerExpiresAt }: Standing,
   zone: Zone,
@@ -54,7 +54,7 @@ export async function announceWaitlistNews({ db, campus, reading: { now } }: Imp
   const messages = rows.flatMap(
     ({ universityId, course, statusBefore, positionBefore, ...row }): AddressedMessage[] => {
       const after = { ...row, offerExpiresAt: row.offerExpiresAt?.toISOString() ?? null };
-      const news = waitlistNews(
+      const news = getWaitlistAlert(
         statusBefore && { status: statusBefore, position: positionBefore },
         after,
         now,

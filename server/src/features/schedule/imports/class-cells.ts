@@ -2,7 +2,8 @@ import type { ClockTime } from '@campus/core/campus-time';
 import { BadCell, type CellReader } from '../../../imports/table/columns';
 import { time } from '../../../imports/table/date-cells';
 
-const NOT_SET = /^(t\.?b\.?[ad]\.?|arr(anged)?\.?|by arrangement|to be \w+|n\/?a|none|online|async\w*|[-–— ]+)$/i;
+const NOT_SET =
+  /^(t\.?b\.?[ad]\.?|arr(anged)?\.?|by arrangement|to be \w+|n\/?a|none|online|async\w*|[-–— ]+)$/i;
 
 /** Reads "TBA" and its like as an empty cell. */
 export function unlessTba<T>(read: CellReader<T>): CellReader<T | null> {
@@ -13,20 +14,25 @@ const LETTERS = 'MTWRFSU';
 const DAY_NAME =
   /(m(?:o(?:n(?:days?)?)?)?)|(t(?!h)(?:u(?:e(?:s(?:days?)?)?)?)?)|(w(?:e(?:d(?:nesdays?)?)?)?)|(r|th(?:u(?:r(?:s(?:days?)?)?)?)?)|(f(?:r(?:i(?:days?)?)?)?)|(s(?!u)(?:a(?:t(?:urdays?)?)?)?)|(u|su(?:n(?:days?)?)?)/gi;
 
-function listedDays(cell: string): number[] | undefined {
-  const written = cell.replace(/\band\b|[^\p{L}\d]+/giu, ' ').trim();
-  const letters = written.replaceAll(' ', '');
+function parseDayList(cell: string): number[] | undefined {
+  // Splitting at each capital keeps "TueSat" from matching as "Tues".
+  const normalized = cell
+    .replace(/([a-z])(?=[A-Z])/g, '$1 ')
+    .replace(/\band\b|[^\p{L}\d]+/giu, ' ')
+    .trim();
+  const letters = normalized.replaceAll(' ', '');
   if (/^[1-7]+$/.test(letters)) return [...letters].map(Number);
   // "SU" is Sunday in one system and the whole weekend in another.
-  if (written === 'SU' || !written) return undefined;
-  if (written !== 'TU' && /^M?T?W?R?F?S?U?$/.test(letters)) return [...letters].map((letter) => LETTERS.indexOf(letter) + 1);
-  if (written.replace(DAY_NAME, '').trim()) return undefined;
-  return [...written.matchAll(DAY_NAME)].map((groups) => groups.findLastIndex(Boolean));
+  if (normalized === 'SU' || !normalized) return undefined;
+  if (normalized !== 'TU' && /^M?T?W?R?F?S?U?$/.test(letters))
+    return [...letters].map((letter) => LETTERS.indexOf(letter) + 1);
+  if (normalized.replace(DAY_NAME, '').trim()) return undefined;
+  return [...normalized.matchAll(DAY_NAME)].map((groups) => groups.findLastIndex(Boolean));
 }
 
 /** Such as MWF, TR, TuTh, "Mon, Wed" or Mon-Fri. Monday is 1. */
 export const weekdays: CellReader<number[]> = (cell) => {
-  const days = listedDays(cell);
+  const days = parseDayList(cell);
   if (!days || new Set(days).size < days.length)
     throw new BadCell(`"${cell}" doesn't name days clearly. Write them as MWF, TR or Mon Wed.`);
   const [first = 0, last = 0] = days;

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { copyRows } from '../../../imports/copy-rows';
+import { copyRowBatches } from '../../../imports/copy-rows';
 import type { ImportKind } from '../../../imports/import-kind';
 import { announceWaitlistNews } from '../../waitlists/announce-news';
-import { enrollmentColumns, readEnrollments } from './read-enrollments';
+import { enrollmentColumns, readEnrollmentBatches } from './read-enrollments';
 import { replaceByTerm } from './replace-by-term';
 
 export const enrollmentsImport: ImportKind = {
@@ -11,7 +11,9 @@ export const enrollmentsImport: ImportKind = {
   formats: 'CSV or Excel (.xlsx)',
   columns: enrollmentColumns,
 
-  preview: readEnrollments,
+  async *preview(reading) {
+    for await (const batch of readEnrollmentBatches(reading)) yield* batch;
+  },
 
   async store(importing) {
     await sql`
@@ -19,7 +21,7 @@ export const enrollmentsImport: ImportKind = {
       select university_id, term, section, role, status, position, offer_expires_at, false as gone
       from enrollments with no data
     `.execute(importing.db);
-    await copyRows(importing.client, 'incoming', readEnrollments(importing.reading), (row) => [
+    await copyRowBatches(importing.client, 'incoming', readEnrollmentBatches(importing.reading), (row) => [
       row.universityId,
       row.term,
       row.section,

@@ -19,6 +19,15 @@ const position: CellReader<number | null> = (cell) => {
   return value || null;
 };
 
+const readDeadline: CellReader<DateAndTime> = (cell, dateOrder) => {
+  const { date, time, offset } = dateAndTime(cell, dateOrder);
+  if (offset && Number.isNaN(Date.parse(`${date}T${time}${offset}`)))
+    throw new BadCell(
+      `"${offset}" is not a UTC offset. Write it as -05:00, or leave it out for campus time.`,
+    );
+  return { date, time, offset };
+};
+
 export const enrollmentColumns = {
   universityId: required(
     ['University ID', 'Student ID', 'Person ID', 'EMPLID', 'Banner ID', 'User ID', 'ID'],
@@ -47,7 +56,7 @@ export const enrollmentColumns = {
   position: optional(['Waitlist position', 'Position', 'Wait position'], position),
   offerExpiresAt: optional(
     ['Offer deadline', 'Offer expires', 'Deadline', 'Notification expires'],
-    dateAndTime,
+    readDeadline,
   ),
 };
 
@@ -57,9 +66,10 @@ export interface Enrollment extends SectionKey, Omit<Standing, 'status'> {
   status: Standing['status'] | 'dropped';
 }
 
-export async function* readEnrollments(reading: Reading): AsyncIterable<Enrollment> {
+export async function* readEnrollmentBatches(reading: Reading): AsyncIterable<Enrollment[]> {
+  // Resolved on first use, because only a deadline without a UTC offset needs the zone.
   let zone: Zone | undefined;
-  function deadlineOf({ date, time, offset }: DateAndTime): string {
+  function resolveDeadline({ date, time, offset }: DateAndTime): string {
     if (offset) return isoInstant(Date.parse(`${date}T${time}${offset}`));
     zone ??= zoneNamed(zoneOf(reading), reading.now);
     return isoInstant(instantOf(zone, date, time ?? '23:59'));
@@ -71,15 +81,14 @@ export async function* readEnrollments(reading: Reading): AsyncIterable<Enrollme
       universityId && term && section && `${universityId}:${term}:${section}`,
   });
   for await (const batch of batches) {
-    for (const { row } of batch)
-      yield {
-        universityId: row.universityId,
-        term: row.term,
-        section: row.section,
-        role: row.role ?? 'student',
-        status: row.status ?? (row.offerExpiresAt ? 'offered' : row.position ? 'waitlisted' : 'enrolled'),
-        position: row.position,
-        offerExpiresAt: row.offerExpiresAt && deadlineOf(row.offerExpiresAt),
-      };
+    yield batch.map(({ row }) => ({
+      universityId: row.universityId,
+      term: row.term,
+      section: row.section,
+      role: row.role ?? 'student',
+      status: row.status ?? (row.offerExpiresAt ? 'offered' : row.position ? 'waitlisted' : 'enrolled'),
+      position: row.position,
+      offerExpiresAt: row.offerExpiresAt && resolveDeadline(row.offerExpiresAt),
+    }));
   }
 }

@@ -37,7 +37,6 @@ async function start(): Promise<void> {
     });
   }
   await serveBuiltPages(http, join(import.meta.dirname, '../..'));
-  await http.listen({ host: settings.HOST, port: settings.PORT });
   const jobs = await runJobs(context);
 
   closeWithGrace({ delay: 20_000 }, async ({ err }) => {
@@ -45,6 +44,7 @@ async function start(): Promise<void> {
     await Promise.all([http.close(), jobs.stop()]);
     await database.pool.end();
   });
+  await http.listen({ host: settings.HOST, port: settings.PORT });
 }
 
 await start().catch((error: unknown) => {

@@ -18,6 +18,7 @@ import { type Account, signIn } from './sign-in';
 
 /** When tests start: a Monday at 09:00 on campus, which is in New York's zone. */
 export const MONDAY_MORNING = '2027-03-08T09:00:00-05:00';
+export const SECRET_KEY = 'a key that only tests use, 7f3a9c1e5b2d';
 
 export interface CampusOptions {
   now?: string | number;
@@ -44,7 +45,7 @@ export async function startCampus({
     DATABASE_URL: env?.DATABASE_URL ?? (await createDatabase()),
     PUBLIC_URL: url,
     CAMPUS_DIR: sampleCampusFolder,
-    SECRET_KEY: 'a key that only tests use, 7f3a9c1e5b2d',
+    SECRET_KEY,
     LOG_LEVEL: 'error',
     ...env,
   });

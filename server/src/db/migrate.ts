@@ -14,6 +14,8 @@ export async function migrate({ db, pool }: Database, features: readonly Feature
   );
   const { error } = await new Migrator({
     db,
+    // Each feature has its own range of numbers, so a new migration may sort before one that has run.
+    allowUnorderedMigrations: true,
     provider: { getMigrations: () => Promise.resolve(migrations) },
   }).migrateToLatest();
   if (error) throw new Error('The database could not be migrated.', { cause: error });

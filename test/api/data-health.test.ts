@@ -1,26 +1,13 @@
 import { buildingContent } from '@campus/core/features/buildings/content';
 import { createAliasEndpoints, listFindings } from '@campus/core/features/data-health/contract';
-import { eventContent } from '@campus/core/features/events/content';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { sampleAccounts } from '../../dev/sample-campus/accounts';
+import { seedUnmatchedLocation } from '../scenarios/data-health';
 import { campusWith, test } from '../support/api-test';
 import type { TestCampus } from '../support/campus';
 import { startMailServer } from '../support/mail-server';
 import { type Account, editorFor } from '../support/sign-in';
-
-async function seedUnmatchedLocation(campus: TestCampus) {
-  await campus.import(
-    'buildings',
-    'halls.csv',
-    'Code,Name,Lat,Lng\nHAR,Harlow Library,42.4,-76.4\nGYM,Gymnasium,42.5,-76.5',
-  );
-  const startsAt = '2027-03-09T15:00:00Z';
-  await campus.publish(
-    eventContent,
-    eventContent.fields.parse({ title: 'Talk', startsAt, endsAt: startsAt, locationName: 'Harlo Libary' }),
-  );
-}
 
 async function listFindingTitles(campus: TestCampus, account: Account) {
   const editor = await campus.signIn(account);

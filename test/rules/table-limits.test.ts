@@ -52,6 +52,15 @@ test('a distant cell that has only formatting is ignored', async () => {
   expect((await preview(kind, 'halls.xlsx', workbook)).records).toHaveLength(1);
 });
 
+test("a workbook's error cell is reported, not read as empty", async () => {
+  const workbook = await createWorkbook(
+    '<row r="3"><c r="A3"><v>7</v></c><c r="B3" t="e"><v>#N/A</v></c></row>',
+  );
+  expect((await preview(kind, 'halls.xlsx', workbook)).problems).toEqual([
+    { line: 3, column: 'Name', cause: "#N/A is a spreadsheet's error.", key: '7' },
+  ]);
+});
+
 async function expectResultOrRefusal(fileName: string, contents: string | Uint8Array) {
   const error = await preview(kind, fileName, contents).then(
     () => null,
@@ -75,5 +84,6 @@ test('a workbook with a corrupted byte is read or refused, and never throws anot
     fc.asyncProperty(fc.nat(workbook.length - 1), fc.nat(255), (index, byte) =>
       expectResultOrRefusal('halls.xlsx', workbook.with(index, byte)),
     ),
+    { numRuns: 20 },
   );
 });

@@ -24,6 +24,10 @@ export async function openConsole(page: Page, account: Account, path = '/') {
   await signInToConsole(page, account);
 }
 
+export async function openMenuPage(page: Page, path: string) {
+  await page.getByRole('navigation').locator(`[href="/console${path}"]`).click();
+}
+
 /** Presses one of a record's buttons for saving, and waits for that save's own toast. */
 export async function saveWith(
   page: Page,

@@ -16,7 +16,8 @@ export function ChoiceInput({ choices, ...input }: Props): ReactNode {
       choices={Object.entries(choices).map(([id, name]) => ({ id, name }))}
       translateChoice={false}
       isRequired={!input.emptyText}
-      sx={{ mt: 1, '& label [aria-hidden], & legend [aria-hidden]': { display: 'none' } }}
+      // `isRequired` is set only to drop the empty option. No other input shows an asterisk.
+      sx={{ mt: 1, '& :is(.MuiInputLabel-root, legend) [aria-hidden]': { display: 'none' } }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import MenuIcon from '@mui/icons-material/Menu';
 import { Box, Button, Drawer, useMediaQuery } from '@mui/material';
 import { type ReactNode, Suspense, useRef, useState } from 'react';
+import { ScrollRestoration } from 'react-router-dom';
 import { Menu } from './menu';
 
 const MENU_WIDTH = '15rem';
@@ -71,6 +72,7 @@ export function Layout({ children }: { children: ReactNode }): ReactNode {
           '&&': { outline: 'none' },
         }}
       >
+        <ScrollRestoration />
         <Suspense>{children}</Suspense>
       </Box>
     </Box>

@@ -43,14 +43,14 @@ export function PageFrame({ title, description, actions, back, children }: Props
             >
               {title}
             </Typography>
-            {description && (
-              <Typography sx={{ mt: 0.5, maxWidth: '46rem', color: 'text.secondary' }}>
-                {description}
-              </Typography>
-            )}
           </Box>
           {actions && <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 1 }}>{actions}</Box>}
         </Box>
+        {description && (
+          <Typography sx={{ mt: 0.75, color: 'text.secondary', overflowWrap: 'anywhere' }}>
+            {description}
+          </Typography>
+        )}
       </div>
       {children}
     </Stack>

@@ -80,6 +80,7 @@ function themeOf(mode: 'light' | 'dark'): ThemeOptions {
       MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
       MuiTextField: { defaultProps: field },
       MuiFormControl: { defaultProps: field },
+      MuiFormHelperText: { styleOverrides: { root: { marginBottom: 6, lineHeight: 1.4 } } },
       MuiAutocomplete: { defaultProps: { fullWidth: true } },
       MuiOutlinedInput: {
         styleOverrides: { root: { backgroundColor: card }, notchedOutline: { borderColor: edge } },

@@ -57,5 +57,5 @@ export function orderOf(
   { sort = content.type.searchFields[0], order }: Selection,
 ): Sql {
   const key = sort === 'updatedAt' ? sql.ref(`${content.type.name}.updatedAt`) : sql`fields -> ${sort}`;
-  return sql`${key} ${order === 'DESC' ? sql`desc` : sql`asc`}, id`;
+  return sql`${key} ${order === 'DESC' ? sql`desc` : sql`asc`}, fields -> ${content.type.searchFields[0]}, id`;
 }

@@ -1,11 +1,15 @@
 import { stringify } from 'csv-stringify/sync';
 
-/** A CSV file that spreadsheets open as UTF-8, and in which no text can act as a formula. */
-export function writeCsv(rows: (string | number | null | undefined)[][]): string {
-  return stringify(rows, {
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n;\t]/,
-  });
+type Row = (string | number | null | undefined)[];
+
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** CSV lines in which no text can act as a formula. */
+export function writeCsvRows(rows: Row[]): string {
+  return stringify(rows, { escape_formulas: true, record_delimiter: 'windows', quoted_match: /[\r\n;\t]/ });
+}
+
+/** A whole CSV file. The byte order mark makes spreadsheets open it as UTF-8. */
+export function writeCsv(rows: Row[]): string {
+  return BYTE_ORDER_MARK + writeCsvRows(rows);
 }

@@ -1,9 +1,11 @@
+import { readFile } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
 import { isoInstant } from '@campus/core/campus-time';
-import readWorkbook from 'read-excel-file/node';
 import { type ImportFile, ImportRefused } from '../reading';
 import { type Grid, type GridRow, TOP_ROWS } from './grid';
-import { checkWorkbookLimits } from './xlsx-limits';
+import { convertErrorCellsToText } from './xlsx-error-cells';
+import { inspectWorkbook } from './xlsx-limits';
+import { parseWorkbookInWorker } from './xlsx-worker';
 
 const BATCH_SIZE = 1000;
 // A spreadsheet keeps a time of day as a moment on its day zero.
@@ -31,8 +33,9 @@ async function* batchRows(rows: unknown[][]): AsyncIterable<GridRow[]> {
 /** Each sheet of a workbook. */
 export async function readXlsxGrids(file: ImportFile): Promise<Grid[]> {
   try {
-    await checkWorkbookLimits(file);
-    const sheets = await readWorkbook(file.path);
+    const { hasErrorCells } = await inspectWorkbook(file);
+    const bytes = await readFile(file.path);
+    const sheets = await parseWorkbookInWorker(hasErrorCells ? convertErrorCellsToText(bytes) : bytes);
     return sheets.map(({ data }) => ({
       top: data.slice(0, TOP_ROWS).map((row) => row.map(formatCell)),
       batches: () => batchRows(data),

@@ -1,7 +1,8 @@
 import type { Readable } from 'node:stream';
 import yauzl from 'yauzl';
-import { MEGABYTE } from '../file-text';
+import { MEGABYTE, refuseLargerThan } from '../file-text';
 import { type ImportFile, ImportRefused } from '../reading';
+import { ERROR_CELL_TAG } from './xlsx-error-cells';
 
 const MAX_UNZIPPED_MEGABYTES = 100;
 const MAX_CELL_COUNT = 20_000_000;
@@ -16,26 +17,30 @@ function parseColumnNumber(letters: string): number {
   return columnNumber;
 }
 
-/** Counts the cells of a sheet's bounding box, all of which the workbook reader allocates. */
-async function countCells(xml: Readable): Promise<number> {
+/** `cellCount` is the area of the sheet's bounding box, all of which the workbook reader allocates. */
+async function scanSheet(xml: Readable): Promise<{ cellCount: number; hasErrorCells: boolean }> {
+  let hasErrorCells = false;
   let rowCount = 0;
   let columnCount = 0;
   let text = '';
   for await (const chunk of xml as AsyncIterable<Buffer>) {
     text = text.slice(-MAX_TAG_LENGTH) + chunk.toString('latin1');
+    hasErrorCells ||= ERROR_CELL_TAG.test(text);
     for (const [, letters = '', row] of text.matchAll(NON_EMPTY_CELL_TAG)) {
       rowCount = Math.max(rowCount, Number(row));
       columnCount = Math.max(columnCount, parseColumnNumber(letters));
     }
   }
-  return rowCount * columnCount;
+  return { cellCount: rowCount * columnCount, hasErrorCells };
 }
 
 /** Refuses a workbook that would exhaust memory. yauzl rejects an entry that inflates past its declared size. */
-export async function checkWorkbookLimits(file: ImportFile): Promise<void> {
+export async function inspectWorkbook(file: ImportFile): Promise<{ hasErrorCells: boolean }> {
+  await refuseLargerThan(file, MAX_UNZIPPED_MEGABYTES);
   const zip = await yauzl.openPromise(file.path);
   let unzippedBytes = 0;
   let cellCount = 0;
+  let hasErrorCells = false;
   for await (const entry of zip.eachEntry()) {
     unzippedBytes += entry.uncompressedSize;
     if (unzippedBytes > MAX_UNZIPPED_MEGABYTES * MEGABYTE) {
@@ -43,11 +48,14 @@ export async function checkWorkbookLimits(file: ImportFile): Promise<void> {
         `${file.name} is over the limit of ${MAX_UNZIPPED_MEGABYTES} MB once unzipped. Save it as "CSV UTF-8".`,
       );
     }
-    cellCount += await countCells(await zip.openReadStreamPromise(entry));
+    const sheet = await scanSheet(await zip.openReadStreamPromise(entry));
+    hasErrorCells ||= sheet.hasErrorCells;
+    cellCount += sheet.cellCount;
     if (cellCount > MAX_CELL_COUNT) {
       throw new ImportRefused(
         `${file.name} spans more than ${MAX_CELL_COUNT.toLocaleString('en')} cells. Delete any stray cells far below or to the right of the table.`,
       );
     }
   }
+  return { hasErrorCells };
 }

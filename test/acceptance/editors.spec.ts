@@ -1,5 +1,5 @@
 import { getEditor } from '@campus/core/features/grants/contract';
-import { button } from '../support/app';
+import { button, expectAccessible, expectFitsLargeText } from '../support/app';
 import { test as consoleTest, expect, openConsole } from '../support/console';
 import { startMailServer } from '../support/mail-server';
 
@@ -69,4 +69,16 @@ test('an invited outside editor signs in with an e-mailed code', async ({ page, 
   await expect(page.getByText('Robin Ames')).toBeVisible();
   await expect(page.getByRole('link', { name: 'News', exact: true })).toBeVisible();
   await expect(page.getByRole('link', { name: 'Editors', exact: true })).toBeHidden();
+});
+
+test('the code form and the grant dialog are accessible', async ({ page }) => {
+  await page.goto('/console/');
+  await button(page, 'Sign in with an e-mailed code').click();
+  await expectAccessible(page);
+  await expectFitsLargeText(page);
+
+  await openConsole(page, 'admin', '/editors');
+  await button(page, 'Add editor').click();
+  await expectAccessible(page);
+  await expectFitsLargeText(page);
 });

@@ -25,7 +25,12 @@ function EmailForm({ onSent }: { onSent: (email: string) => void }): ReactNode {
     },
   });
   return (
-    <Form resolver={emailResolver} onSubmit={(values: object) => mutate(values)} noValidate>
+    <Form
+      resolver={emailResolver}
+      onSubmit={(values: object) => mutate(values)}
+      noValidate
+      disableInvalidFormNotification
+    >
       <Stack spacing={1} useFlexGap>
         {error && <Alert severity="error">{error.message}</Alert>}
         <TextInput
@@ -56,6 +61,7 @@ function CodeForm({ email, onRestart }: { email: string; onRestart: () => void }
       resolver={codeResolver}
       onSubmit={(values: object) => mutate(values)}
       noValidate
+      disableInvalidFormNotification
     >
       <Stack spacing={1} useFlexGap>
         <Alert severity={error ? 'error' : 'info'} sx={{ overflowWrap: 'anywhere' }}>

@@ -1,6 +1,6 @@
 import type { Input, Output } from '@campus/core/api/endpoint';
 import { type Grant, type GrantFields, grantFields, saveGrant } from '@campus/core/features/grants/contract';
-import { Button, Dialog, DialogActions, DialogContent, DialogTitle } from '@mui/material';
+import { Alert, Button, Dialog, DialogActions, DialogContent, DialogTitle } from '@mui/material';
 import type { ReactNode } from 'react';
 import { Form } from 'react-admin';
 import { schemaResolver } from '../../content/editor/schema-resolver';
@@ -35,9 +35,17 @@ export function GrantDialog({ grant, onClose }: { grant?: Grant; onClose: () => 
   return (
     <Dialog open onClose={closeUnlessBackdropClick} fullWidth scroll="body">
       <DialogTitle>{grant ? `Change ${grant.name}'s access` : 'Add an editor'}</DialogTitle>
-      <Form defaultValues={grant ?? emptyGrant} resolver={resolver} onSubmit={submitGrant} noValidate>
+      <Form
+        defaultValues={grant ?? emptyGrant}
+        resolver={resolver}
+        onSubmit={submitGrant}
+        noValidate
+        disableInvalidFormNotification
+      >
         <DialogContent dividers>
           <GrantInputs isNew={!grant} />
+          {/* The open dialog hides the error toast from screen readers. */}
+          {saving.error && <Alert severity="error">{saving.error.message}</Alert>}
         </DialogContent>
         <DialogActions sx={{ flexWrap: 'wrap', px: 3, py: 2 }}>
           <Button onClick={onClose}>Cancel</Button>

@@ -18,5 +18,7 @@ export const launchOptions = {
   args: [
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     '--enable-unsafe-swiftshader',
+    // Preloading the address bar's popups costs almost a second of CPU in each browser context.
+    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI,PreloadTopChromeWebUI,PaintHolding,MediaRouter',
   ],
 };

@@ -1,9 +1,11 @@
-import { DAY, HOUR } from '@campus/core/campus-time';
+import { addDays, dateAt, HOUR, instantOf } from '@campus/core/campus-time';
 import { announcementContent, type AnnouncementFields } from '@campus/core/features/announcements/content';
 import type { Context } from '@campus/server/context';
 import { addRecord } from '../../add-record';
 
-/** Newest first. */
+const PUBLISH_TIME = '09:30';
+
+/** One a day, newest first. */
 const announcements: AnnouncementFields[] = [
   {
     title: 'Pack the Nest',
@@ -29,12 +31,14 @@ const announcements: AnnouncementFields[] = [
 ];
 
 export async function seedAnnouncements(context: Context): Promise<void> {
-  const latest = Math.floor(context.clock.now() / HOUR) * HOUR - 2 * HOUR;
+  const { zone } = context.campus;
+  // The most recent date on which PUBLISH_TIME has passed.
+  const latestDate = dateAt(zone, context.clock.now() - 11 * HOUR);
   for (const [index, fields] of announcements.entries()) {
     const id = await addRecord(context, announcementContent, fields.title, fields);
     await context.db
       .updateTable('announcements')
-      .set({ updatedAt: new Date(latest - index * (DAY + 3 * HOUR)) })
+      .set({ updatedAt: new Date(instantOf(zone, addDays(latestDate, -index), PUBLISH_TIME)) })
       .where('id', '=', id)
       .where('version', '=', 1)
       .execute();

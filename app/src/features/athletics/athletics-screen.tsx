@@ -45,7 +45,7 @@ export function AthleticsScreen(params: Screens['Athletics']): ReactNode {
   const go = useGo();
   const setParams = useSetParams<'Athletics'>();
   const isStudent = useSession().can('student');
-  const [sport, setSport] = useState(ALL_SPORTS);
+  const [selectedSport, setSelectedSport] = useState(ALL_SPORTS);
   const tab = tabs.find(({ value }) => value === params.tab) ?? tabs[0];
   const showsUpdates = tab.value === 'updates';
 
@@ -54,10 +54,12 @@ export function AthleticsScreen(params: Screens['Athletics']): ReactNode {
   const articles = useForPersona(newsQuery.data?.items);
   const query: Query<unknown> = showsUpdates ? newsQuery : gamesQuery;
 
-  const sports = listSports(games);
-  const sportGames = games.filter((game) => sport === ALL_SPORTS || game.sport === sport);
-  const selectGames = tab.value === 'results' ? selectPlayedGames : selectUpcomingGames;
-  const items = showsUpdates ? articles : selectGames(sportGames, zone, now);
+  const tabGames = (tab.value === 'results' ? selectPlayedGames : selectUpcomingGames)(games, zone, now);
+  const sports = listSports(tabGames);
+  const sport = sports.includes(selectedSport) ? selectedSport : ALL_SPORTS;
+  const items = showsUpdates
+    ? articles
+    : tabGames.filter((game) => sport === ALL_SPORTS || game.sport === sport);
 
   return (
     <ListScreen<Game | Headline>
@@ -73,7 +75,7 @@ export function AthleticsScreen(params: Screens['Athletics']): ReactNode {
             onChange={(value) => setParams({ tab: value })}
           />
           {!showsUpdates && sports.length > 1 && (
-            <SportChips sports={sports} value={sport} onChange={setSport} />
+            <SportChips sports={sports} value={sport} onChange={setSelectedSport} />
           )}
           {items.length > 0 && <LastUpdated query={query} />}
         </>
@@ -81,9 +83,11 @@ export function AthleticsScreen(params: Screens['Athletics']): ReactNode {
       items={items}
       keyOf={({ id }) => id}
       headingOf={(item) =>
-        'startsAt' in item ? format.day(dateAt(zone, Date.parse(item.startsAt)), now, 'long') : undefined
+        'startsAt' in item ? format.date(dateAt(zone, Date.parse(item.startsAt)), 'monthYear') : undefined
       }
-      renderItem={(item) => ('startsAt' in item ? <GameRow game={item} /> : <HeadlineRow headline={item} />)}
+      renderItem={(item) =>
+        'startsAt' in item ? <GameRow game={item} showDay /> : <HeadlineRow headline={item} />
+      }
       empty={<Loaded query={query}>{() => <EmptyState icon={Trophy} message={tab.emptyMessage} />}</Loaded>}
     />
   );

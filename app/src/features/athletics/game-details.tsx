@@ -1,4 +1,5 @@
 import type { Game } from '@campus/core/features/athletics/contract';
+import { getGamePhase } from '@campus/core/features/athletics/game-time';
 import { formatStartTime } from '@campus/core/features/athletics/wording';
 import { datesText } from '@campus/core/features/events/event-time';
 import { linkedText } from '@campus/core/rich-text';
@@ -8,7 +9,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Tv from 'lucide-react-native/icons/tv';
 import type { ReactNode } from 'react';
-import { useCampus, useDevice, useZoneNote } from '../../data';
+import { useCampus, useDevice, useNow, useZoneNote } from '../../data';
 import { RichTextView } from '../../shell/rich-text-view';
 import { Button, Card, Row, Section } from '../../ui';
 import { EventActions } from '../events/event-actions';
@@ -28,16 +29,22 @@ function ExternalMapButton({ game }: { game: Game }): ReactNode {
   );
 }
 
-export function GameDetails({ game }: { game: Game }): ReactNode {
-  const { zone, format } = useCampus();
+function GameLinks({ game, isScheduled }: { game: Game; isScheduled: boolean }): ReactNode {
   const { links } = useDevice();
-  const zoneNote = useZoneNote();
-  const isScheduled = !game.result && !game.cancelled;
-  const pages = [
+  const rows = [
     { title: 'Tickets', icon: Ticket, url: isScheduled && game.ticketsUrl },
     { title: 'Watch', icon: Tv, url: isScheduled && game.watchUrl },
     { title: 'Game website', icon: Globe, url: game.url },
-  ];
+  ].flatMap(({ url, ...row }) =>
+    url ? <Row key={row.title} {...row} external onPress={() => links.openPage(url)} /> : [],
+  );
+  return rows.length > 0 && <Card>{rows}</Card>;
+}
+
+export function GameDetails({ game }: { game: Game }): ReactNode {
+  const { zone, format } = useCampus();
+  const zoneNote = useZoneNote();
+  const isScheduled = getGamePhase(game, zone, useNow()) !== 'played' && !game.cancelled;
   return (
     <>
       <Card>
@@ -47,13 +54,10 @@ export function GameDetails({ game }: { game: Game }): ReactNode {
           detail={[formatStartTime(game, format), !game.allDay && zoneNote].filter(Boolean).join('\n')}
         />
         {!!game.locationName && <Row icon={MapPin} title={game.locationName} />}
-        {pages.map(
-          ({ url, ...row }) =>
-            !!url && <Row key={row.title} {...row} external onPress={() => links.openPage(url)} />,
-        )}
       </Card>
-      <EventActions event={game} />
-      <ExternalMapButton game={game} />
+      {isScheduled && <EventActions event={game} />}
+      {isScheduled && <ExternalMapButton game={game} />}
+      <GameLinks game={game} isScheduled={isScheduled} />
       {!!game.description && (
         <Section title="About">
           <RichTextView blocks={linkedText(game.description)} />

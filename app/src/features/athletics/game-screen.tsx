@@ -1,47 +1,23 @@
-import type { Game } from '@campus/core/features/athletics/contract';
-import { matchup, parseScore } from '@campus/core/features/athletics/wording';
+import { matchup } from '@campus/core/features/athletics/wording';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { Loaded, type Screens, useShare } from '../../shell';
-import { Card, IconButton, Screen, Stack, Text } from '../../ui';
+import { IconButton, Screen } from '../../ui';
 import { CheckInPanel } from '../check-in/check-in-panel';
-import { GameBadges } from './game-badges';
 import { GameDetails } from './game-details';
 import { useGame } from './queries';
-
-function ResultCard({ result }: { result: string }): ReactNode {
-  const { outcome, figures } = parseScore(result);
-  return (
-    <Card padded>
-      <Stack gap="none">
-        <Text kind="detail" tone="muted">
-          Final
-        </Text>
-        <Text kind={outcome ? 'figure' : 'headline'}>{[outcome, figures].filter(Boolean).join(' ')}</Text>
-      </Stack>
-    </Card>
-  );
-}
-
-function GameContent({ game }: { game: Game }): ReactNode {
-  return (
-    <>
-      {game.result && !game.cancelled ? <ResultCard result={game.result} /> : <GameBadges game={game} />}
-      <CheckInPanel game={game} />
-      <GameDetails game={game} />
-    </>
-  );
-}
+import { Scoreboard } from './scoreboard';
 
 export function GameScreen({ id }: Screens['Game']): ReactNode {
   const query = useGame(id);
   const share = useShare();
   const game = query.data;
+  const [title, ...subtitleParts] = game ? [game.sport, matchup(game), game.promotion].filter(Boolean) : [];
   return (
     <Screen
       refreshable
-      title={game && matchup(game)}
-      subtitle={game?.sport}
+      title={title}
+      subtitle={subtitleParts.join(' · ')}
       actions={
         game && (
           <IconButton
@@ -52,7 +28,15 @@ export function GameScreen({ id }: Screens['Game']): ReactNode {
         )
       }
     >
-      <Loaded query={query}>{(loadedGame) => <GameContent game={loadedGame} />}</Loaded>
+      <Loaded query={query}>
+        {(loadedGame) => (
+          <>
+            <Scoreboard game={loadedGame} />
+            <CheckInPanel game={loadedGame} />
+            <GameDetails game={loadedGame} />
+          </>
+        )}
+      </Loaded>
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ export const announcements: Feature = {
       description:
         'Short notices that each phone shows once as a notification. They are not an emergency channel.',
       row: ({ title, topic, body }) => ({ title, details: [topicNames[topic], body] }),
+      sort: { field: 'updatedAt', order: 'DESC' },
       filters: [choiceFilter('Topic', 'topic', topicNames)],
       defaults: () => ({ topic: 'news' as const }),
       Form: AnnouncementForm,

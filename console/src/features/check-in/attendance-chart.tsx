@@ -25,6 +25,7 @@ export function AttendanceChart({ games, height }: { games: Attendance[]; height
         xAxis={[
           {
             scaleType: 'band',
+            categoryGapRatio: 0.4,
             data: bars.map((_game, index) => index),
             valueFormatter: formatGame,
             disableTicks: true,
@@ -32,7 +33,7 @@ export function AttendanceChart({ games, height }: { games: Attendance[]; height
         ]}
         yAxis={[{ tickMinStep: 1, disableLine: true, disableTicks: true, width: 56 }]}
         series={[
-          { label: 'Check-ins', data: bars.map(({ checkIns }) => checkIns), color: palette.primary.main },
+          { label: 'Check-ins', data: bars.map(({ checkIns }) => checkIns), color: palette.info.main },
         ]}
         grid={{ horizontal: true }}
         margin={{ left: 0, right: 0, bottom: 0 }}

@@ -31,7 +31,7 @@ export function CorrectionDialog({
   }
 
   return (
-    <Dialog open onClose={onClose} fullWidth maxWidth="xs">
+    <Dialog open onClose={onClose} fullWidth maxWidth="sm">
       <form onSubmit={submitForm}>
         <DialogTitle>{title}</DialogTitle>
         <DialogContent>

@@ -24,11 +24,12 @@ const pictureBlock = z.object({
   alt: z.string(),
 });
 
-export type Block = TextBlock | z.infer<typeof pictureBlock>;
+export const richTextBlock = z.union([textBlock, pictureBlock]);
+export type Block = z.infer<typeof richTextBlock>;
 export type RichText = Block[];
 
 /** Formatted text as a flat list of blocks, which the app draws with its own components. */
-export const richText: z.ZodMiniType<RichText> = tolerantList(z.union([textBlock, pictureBlock]));
+export const richText: z.ZodMiniType<RichText> = tolerantList(richTextBlock);
 
 export function textOfBlock(block: Block): string {
   return block.kind === 'picture' ? '' : block.spans.map(({ text }) => text).join('');

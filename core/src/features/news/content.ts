@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { audiences, instant, requiredText, text, webUrl } from '../../api/schemas';
 import { contentType } from '../../content/content-type';
 import { pictureUrl } from '../../content/picture-url';
-import { richText } from '../../rich-text';
+import { richTextBlock } from '../../rich-text';
 import { newsTags } from './contract';
 
 export const articleLimits = { title: 300, summary: 500, author: 200, imageAlt: 500, body: 300_000 };
@@ -11,9 +11,9 @@ const articleFields = z.object({
   title: requiredText(articleLimits.title),
   summary: z._default(text(articleLimits.summary), ''),
   body: z._default(
-    richText.check(
-      z.refine((body) => JSON.stringify(body).length <= articleLimits.body, 'The text is too long'),
-    ),
+    z
+      .array(richTextBlock)
+      .check(z.refine((body) => JSON.stringify(body).length <= articleLimits.body, 'The text is too long')),
     [],
   ),
   author: z._default(text(articleLimits.author), ''),

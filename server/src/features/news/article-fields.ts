@@ -6,6 +6,7 @@ import { feedDate } from './feed-date';
 import type { FeedItem, NewsFeed } from './feed-items';
 
 const MADE_SUMMARY_LENGTH = 220;
+const MAX_HTML_LENGTH = 2_000_000;
 const ATHLETICS_CATEGORY = /^(athletics|sports?)$|\bathletics\b/i;
 const WORDPRESS_FOOTER = /^The post .* (appeared first|first appeared) on /;
 
@@ -27,6 +28,8 @@ function publishedAt({ date }: FeedItem, zone: Zone): string {
 
 /** Throws a `RangeError` that names the cause if the item can't be used. */
 export function articleFieldsOf(item: FeedItem, feed: NewsFeed, zone: Zone): ArticleFields {
+  if (item.titleHtml.length + item.summaryHtml.length + item.bodyHtml.length > MAX_HTML_LENGTH)
+    throw new RangeError(`Its HTML is longer than ${MAX_HTML_LENGTH.toLocaleString('en')} characters.`);
   const site = webAddress(feed.link, undefined);
   const url = webAddress(item.link, site);
   const read = (html: string): RichText =>

@@ -20,6 +20,8 @@ export interface NewsFeed {
   items: FeedItem[];
 }
 
+const ROOT_END_TAG = /<\/(\w+:)?(rss|feed|rdf)\s*>/i;
+
 // RSS doesn't say whether a title is text or HTML. Only plain formatting tags are taken as such.
 const rssTitleHtml = (title = ''): string =>
   title.replace(/<(?!\/?(?:b|i|em|strong|span|sub|sup|cite|br)(?: [^<>]*)?\/?>)/gi, '&lt;');
@@ -71,6 +73,9 @@ function atomItem(entry: AtomFeed.Entry<string>): FeedItem {
 export function parseNewsFeed(text: string, fileName: string): NewsFeed {
   try {
     const { format, feed } = parseFeed(text);
+    // The parser accepts a document that stops between two tags, which would blank the last item's text.
+    if (format !== 'json' && !ROOT_END_TAG.test(text))
+      throw new SyntaxError('The root element is not closed.');
     if (format === 'atom')
       return {
         title: feed.title?.value ?? '',

@@ -7,11 +7,8 @@ import {
   isoInstant,
   type Zone,
 } from '@campus/core/campus-time';
-import type { RRule } from 'node-ical';
+import { expandRule } from './expand-rule';
 import { type Entry, instantOfDate } from './parse-entry';
-
-const MAX_DATES_IN_SERIES = 2000;
-const MAX_TIMES_A_DAY = 4;
 
 export interface Period {
   from: Instant;
@@ -36,32 +33,17 @@ function occurrenceAt(key: string, entry: Entry, start: Instant, zone: Zone): Oc
   return { key, entry, start, end: instantOf(zone, addDays(dateAt(zone, start), days)) };
 }
 
-function datesOfRule(rule: RRule, { from, to }: Period): Date[] {
-  const { freq, count, byHour, byMinute, bySecond } = rule.options;
-  const timesADay = [byHour, byMinute, bySecond].reduce<number>(
-    (product, list) => product * (Array.isArray(list) ? list.length : 1),
-    1,
-  );
-  if (!/^(DAILY|WEEKLY|MONTHLY|YEARLY)$/.test(String(freq)) || timesADay > MAX_TIMES_A_DAY)
-    throw new Error(
-      `It must repeat daily, weekly, monthly or yearly, at most ${MAX_TIMES_A_DAY} times a day.`,
-    );
-  const tooMany = new Error(`It repeats more than ${MAX_DATES_IN_SERIES} times.`);
-  if (Number(count) > MAX_DATES_IN_SERIES) throw tooMany;
-  const dates = rule.between(new Date(from - DAY), new Date(to + DAY), true);
-  if (dates.length > MAX_DATES_IN_SERIES) throw tooMany;
-  return dates;
-}
-
 function originalStarts(series: Entry, { from, to }: Period, zone: Zone): Instant[] {
   const { rule, start, end, addedDates, excludedDates } = series;
   const instant = (date: Date): Instant => instantOfDate(date, zone);
-  const ruled = rule ? datesOfRule(rule, { from: from - Math.min(end - start, 366 * DAY), to }) : [];
+  const earliestStart = from - Math.min(end - start, 366 * DAY);
+  // The extra day on each side covers all-day rules, which are expanded in UTC.
+  const ruleDates = rule ? expandRule(rule, new Date(earliestStart - DAY), new Date(to + DAY)) : [];
   const excludedTimes = new Set(excludedDates.map(instant));
   const excludedDays = new Set(
     excludedDates.filter(({ dateOnly }) => dateOnly).map((date) => dateAt(zone, instant(date))),
   );
-  return [...new Set([start, ...ruled.map(instant), ...addedDates.map(instant)])].filter(
+  return [...new Set([start, ...ruleDates.map(instant), ...addedDates.map(instant)])].filter(
     (time) => !excludedTimes.has(time) && !excludedDays.has(dateAt(zone, time)),
   );
 }

@@ -2,6 +2,7 @@ import { type Instant, instantOf, isoInstant, type Zone } from '@campus/core/cam
 import { LRUCache } from 'lru-cache';
 import ical, { type DateWithTimeZone, type RRule, type VEvent } from 'node-ical';
 import { isZoneName } from '../../../zones';
+import { addImpliedRuleDay, MAX_DATES_IN_SERIES } from './expand-rule';
 import { pinTimes } from './pin-times';
 import type { CalendarText, EntryText } from './split-calendar';
 
@@ -64,13 +65,24 @@ function categoriesOf(lines: string[]): string[] {
     .filter(Boolean);
 }
 
+/** node-ical strips the quotes from a value that starts and ends with one. `textOf` trims the added newline. */
+function preserveQuotes(line: string): string {
+  return /^(SUMMARY|DESCRIPTION|LOCATION)[;:]/.test(line) && line.endsWith('"') ? `${line}\\n` : line;
+}
+
 /** Throws an error that names the cause if the event can't be read. */
 export function parseEntry(text: EntryText, zones: CalendarText['zones'], zone: Zone): Entry {
-  const { line, lines } = text;
+  const { line } = text;
+  const lines = addImpliedRuleDay(text.lines).map(preserveQuotes);
   const parse = (properties: string[]): VEvent =>
     Object.values(ical.sync.parseICS(pinTimes(properties, zones, zone.name))).at(-1) as VEvent;
   if (!lines.some((property) => /^DTSTART[;:].*[^:]$/.test(property)))
     throw new Error('It has no start (DTSTART).');
+  const listedDates = lines.flatMap((property) =>
+    /^(R|EX)DATE[;:]/.test(property) ? property.split(',') : [],
+  );
+  if (listedDates.length > MAX_DATES_IN_SERIES)
+    throw new Error(`It lists more than ${MAX_DATES_IN_SERIES} dates.`);
 
   const event = parse(lines.filter((property) => PROPERTIES_READ.test(property) && property !== 'RRULE:'));
   // node-ical leaves RDATE as text, but reads EXDATE, which is written the same way.

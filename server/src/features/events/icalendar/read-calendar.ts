@@ -6,11 +6,15 @@ import type { SourceRecord } from '../../../imports/content-import';
 import { ImportRefused, type Reading, zoneOf } from '../../../imports/reading';
 import { zoneNamed } from '../../../zones';
 import { eventFieldsOf } from './event-fields';
+import { UnboundedRuleError } from './expand-rule';
 import { occurrencesOf, overlaps, type Period } from './occurrences';
 import { type Entry, parseEntry, textOf, uidOf } from './parse-entry';
 import { type CalendarText, splitCalendar } from './split-calendar';
 
 const MAX_EVENTS = 100_000;
+/** Each one blocks the event loop until its timeout. */
+const MAX_UNBOUNDED_RULES = 2;
+const FILE_EXPANSION_TIMEOUT_MS = 120_000;
 const DAYS_EXPANDED = { back: 30, ahead: 400 };
 const ENTRIES_BETWEEN_PAUSES = 100;
 
@@ -39,43 +43,58 @@ async function entriesByUid(text: CalendarText, zone: Zone, reading: Reading): P
   return [...groups.values()];
 }
 
-function periodsOf({ from, to, now }: Reading, zone: Zone): { wanted: Period; expanded: Period } {
+function periodsOf({ from, to, now }: Reading, zone: Zone): { requested: Period; expanded: Period } {
   const today = dateAt(zone, now);
   const lastDay = to ?? addDays(from && from > today ? from : today, DAYS_EXPANDED.ahead);
   const expanded = {
     from: instantOf(zone, from ?? addDays(today, -DAYS_EXPANDED.back)),
     to: instantOf(zone, addDays(lastDay, 1)),
   };
-  return { expanded, wanted: { from: from ? expanded.from : -Infinity, to: to ? expanded.to : Infinity } };
+  return { expanded, requested: { from: from ? expanded.from : -Infinity, to: to ? expanded.to : Infinity } };
+}
+
+function assertEventCount({ file }: Reading, eventCount: number): void {
+  if (eventCount > MAX_EVENTS)
+    throw new ImportRefused(
+      `${file.name} has more than ${MAX_EVENTS.toLocaleString('en')} events. Export a shorter period.`,
+    );
+}
+
+async function expandEntries(groups: Entry[][], zone: Zone, reading: Reading): Promise<Calendar['events']> {
+  const { file, report } = reading;
+  const { requested, expanded } = periodsOf(reading, zone);
+  const deadline = performance.now() + FILE_EXPANSION_TIMEOUT_MS;
+  const events: Calendar['events'] = [];
+  let unboundedRuleCount = 0;
+  for (const entries of groups) {
+    const line = entries[0]?.line;
+    try {
+      const occurrences = occurrencesOf(entries, expanded, zone).filter((occurrence) =>
+        overlaps(occurrence, requested),
+      );
+      const published = occurrences.filter(({ entry }) => !entry.isPrivate);
+      if (published.length < occurrences.length)
+        report({ line, advisory: true, cause: 'It is marked private, so it is not published.' });
+      for (const occurrence of published)
+        events.push({ key: occurrence.key, line: occurrence.entry.line, fields: eventFieldsOf(occurrence) });
+    } catch (error) {
+      if (error instanceof UnboundedRuleError) unboundedRuleCount += 1;
+      report({ line, cause: (error as Error).message });
+    }
+    assertEventCount(reading, events.length);
+    if (unboundedRuleCount > MAX_UNBOUNDED_RULES || performance.now() > deadline)
+      throw new ImportRefused(`The repeat rules (RRULE) in ${file.name} take too long to work out.`);
+    await setImmediate();
+  }
+  return events;
 }
 
 /** Reads an iCalendar file into one record for each date of each event. */
 export async function readCalendar(reading: Reading): Promise<Calendar> {
-  const { file, now, report } = reading;
-  const zone = zoneNamed(zoneOf(reading), reading.from ? Date.parse(reading.from) : now);
-  const text = await splitCalendar(file);
-  const tooMany = new ImportRefused(
-    `${file.name} has more than ${MAX_EVENTS.toLocaleString('en')} events. Export a shorter period.`,
-  );
-  if (text.entries.length > MAX_EVENTS) throw tooMany;
-
-  const { wanted, expanded } = periodsOf(reading, zone);
-  const events: Calendar['events'] = [];
-  for (const entries of await entriesByUid(text, zone, reading)) {
-    const line = entries[0]?.line;
-    try {
-      const occurrences = occurrencesOf(entries, expanded, zone).filter((one) => overlaps(one, wanted));
-      const open = occurrences.filter(({ entry }) => !entry.isPrivate);
-      if (open.length < occurrences.length)
-        report({ line, advisory: true, cause: 'It is marked private, so it is not published.' });
-      for (const one of open) events.push({ key: one.key, line: one.entry.line, fields: eventFieldsOf(one) });
-    } catch (error) {
-      report({ line, cause: (error as Error).message });
-    }
-    if (events.length > MAX_EVENTS) throw tooMany;
-    await setImmediate();
-  }
-
+  const zone = zoneNamed(zoneOf(reading), reading.from ? Date.parse(reading.from) : reading.now);
+  const text = await splitCalendar(reading.file);
+  assertEventCount(reading, text.entries.length);
+  const events = await expandEntries(await entriesByUid(text, zone, reading), zone, reading);
   const names = text.header.filter((line) => line.startsWith('X-WR-CALNAME'));
   return { name: textOf(ical.sync.parseICS(names.join('\n'))['x-wr-calname']), events };
 }

@@ -26,7 +26,7 @@ export { Section } from './section';
 export { Segments } from './segments';
 export { Sheet, SheetPanel } from './sheet';
 export { Skeleton } from './skeleton';
-export { Status } from './status';
+export { Status, useAnnounce } from './status';
 export { SwitchRow } from './switch-row';
 export { Tappable } from './tappable';
 export { Text } from './text';

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useGo } from '../../shell';
-import { Button, Inline, Picture, SheetPanel, Stack, Text } from '../../ui';
+import { Button, Inline, Picture, SheetPanel, Stack, Text, useAnnounce } from '../../ui';
 import { ButtonRow } from '../buildings/button-row';
 import { OpenStatus } from '../buildings/open-status';
 
@@ -12,6 +12,7 @@ export function BuildingSheet({ building, onClose }: { building: Building; onClo
   const go = useGo();
   const { id, name, photoUrl, departments, address, hours, weeklyHours } = building;
   const details = [weeklyHours.length === 0 && hours, departments.join(', ') || address].filter(Boolean);
+  useAnnounce(`${name} selected`);
   return (
     <SheetPanel title={name} subtitle={describeBuilding(building)} onClose={onClose}>
       <Inline gap="md">

@@ -49,6 +49,7 @@ function addBuildingLabels(
       'text-font': ['sans-serif'],
       'text-size': 11,
       'text-max-width': 7,
+      'text-anchor': 'top',
     },
     paint: { 'text-color': colors.text, 'text-halo-color': colors.halo, 'text-halo-width': 1.5 },
   });

@@ -3,6 +3,7 @@ import { clockTime, isoDate, latitude, longitude, requiredText, text } from '../
 import { contentType } from '../../content/content-type';
 import { pictureUrl } from '../../content/picture-url';
 import { buildingKinds } from './contract';
+import { formatClosures, formatWeeklyHours } from './format-hours';
 
 const optionalText = (maxLength: number): z.ZodMiniType<string> => z._default(text(maxLength), '');
 
@@ -50,4 +51,5 @@ export const buildingContent = contentType({
   access: 'editor:places',
   fields,
   searchFields: ['name', 'code', 'aliases', 'departments'],
+  formatters: { weeklyHours: formatWeeklyHours, closures: formatClosures },
 });

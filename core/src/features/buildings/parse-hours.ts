@@ -58,8 +58,9 @@ function readSpan(text: string): Span | undefined {
   // "1-5pm" starts in the afternoon, and "9-5pm" in the morning.
   const sharesHalf = !fromHalf && minutesAt(fromHour, fromMinute, toHalf) < closes;
   const opens = minutesAt(fromHour, fromMinute, sharesHalf ? toHalf : fromHalf);
-  // "9-5" may end at 17:00 or at 05:00.
-  const ambiguous = !toHalf && toHour.length === 1;
+  // "9-5" and "8-10" may end in the morning or in the evening.
+  const is24HourTime = Number(toHour) > 12 || (toHour.length === 2 && toMinute !== undefined);
+  const ambiguous = !toHalf && !is24HourTime;
   if (ambiguous || Number.isNaN(opens + closes)) return undefined;
   return { opens: clockTimeOf(opens), closes: clockTimeOf(closes) };
 }

@@ -1,62 +1,70 @@
-import createGraph, { type Graph, type NodeId } from 'ngraph.graph';
+import createGraph, { type Graph } from 'ngraph.graph';
 import { metresBetween, type Position } from '../../geo';
 import type { BaseMap, Way } from './contract';
-import { positionAt, unpackLine } from './packed-line';
+import { type LngLat, unpackLine } from './packed-line';
 import { pairs } from './plane';
+
+export interface Vertex extends Position {
+  id: number;
+}
 
 export interface Segment {
   way: Way;
-  ends: [Junction, Junction];
+  start: Vertex;
+  end: Vertex;
 }
 
-export interface Junction extends Position {
-  id: NodeId;
-}
-
-/** Where one can walk. A link with no way is the stretch between a path and a place beside it. */
 export interface Footpaths {
+  /** A link without a `Way` connects the start or the end of a route to a path. */
   graph: Graph<Position, Way | undefined>;
+  /** The segments on which a route may start or end. */
   segments: Segment[];
 }
 
-/** Maps have scraps of path that join nothing, such as inside a courtyard. A route must not start on one. */
-const SHORTEST_NETWORK_M = 500;
+/** Maps contain short disconnected paths, such as inside a courtyard. A route that started on one would fail. */
+const MIN_COMPONENT_LENGTH_M = 500;
 
-function withoutScraps({ graph, segments }: Footpaths): Segment[] {
-  const networkOf = new Map<NodeId, { metres: number }>();
-  let longest = 0;
-  for (const { ends } of segments) {
-    const network = networkOf.get(ends[0].id) ?? { metres: 0 };
-    const waiting = [ends[0].id];
-    for (const id of waiting) {
-      if (networkOf.has(id)) continue;
-      networkOf.set(id, network);
-      graph.forEachLinkedNode(id, (neighbour) => void waiting.push(neighbour.id), false);
+function removeSmallComponents({ graph, segments }: Footpaths): Segment[] {
+  const componentByVertexId = new Array<{ metres: number } | undefined>(graph.getNodeCount());
+  let maxLength = 0;
+  for (const { start, end } of segments) {
+    const component = componentByVertexId[start.id] ?? { metres: 0 };
+    const queue = [start.id];
+    for (const id of queue) {
+      if (componentByVertexId[id]) continue;
+      componentByVertexId[id] = component;
+      graph.forEachLinkedNode(id, (neighbour) => void queue.push(Number(neighbour.id)), false);
     }
-    network.metres += metresBetween(...ends);
-    longest = Math.max(longest, network.metres);
+    component.metres += metresBetween(start, end);
+    maxLength = Math.max(maxLength, component.metres);
   }
-  const least = Math.min(SHORTEST_NETWORK_M, longest / 2);
-  return segments.filter(({ ends }) => (networkOf.get(ends[0].id)?.metres ?? 0) >= least);
+  const minLength = Math.min(MIN_COMPONENT_LENGTH_M, maxLength / 2);
+  return segments.filter(({ start }) => (componentByVertexId[start.id]?.metres ?? 0) >= minLength);
 }
 
-/** Ways join where they share a point, so a bridge doesn't join what it crosses. */
+/** Ways connect only where they share a point, so a bridge doesn't connect to what it crosses. */
 function buildFootpaths({ ways }: BaseMap): Footpaths {
   const graph: Footpaths['graph'] = createGraph();
-  const junctions = new Map<string, Junction>();
-  function junctionAt(point: number[]): Junction {
-    const key = point.join();
-    const junction = junctions.get(key) ?? { id: junctions.size, ...positionAt(point) };
-    junctions.set(key, junction);
-    graph.addNode(junction.id, junction);
-    return junction;
+  const verticesByLng = new Map<number, Vertex[]>();
+
+  function getOrAddVertex([lng, lat]: LngLat): Vertex {
+    const candidates = verticesByLng.get(lng) ?? [];
+    const existing = candidates.find((vertex) => vertex.lat === lat);
+    if (existing) return existing;
+    const vertex = { id: graph.getNodeCount(), lat, lng };
+    verticesByLng.set(lng, [...candidates, vertex]);
+    graph.addNode(vertex.id, vertex);
+    return vertex;
   }
 
-  const segments = ways
-    .filter(({ walkable }) => walkable)
-    .flatMap((way) => pairs(unpackLine(way.line).map(junctionAt)).map((ends) => ({ way, ends })));
-  for (const { way, ends } of segments) graph.addLink(ends[0].id, ends[1].id, way);
-  return { graph, segments: withoutScraps({ graph, segments }) };
+  const segments: Segment[] = [];
+  for (const way of ways.filter(({ walkable }) => walkable)) {
+    for (const [start, end] of pairs(unpackLine(way.line).map(getOrAddVertex))) {
+      graph.addLink(start.id, end.id, way);
+      segments.push({ way, start, end });
+    }
+  }
+  return { graph, segments: removeSmallComponents({ graph, segments }) };
 }
 
 const footpathCache = new WeakMap<BaseMap, Footpaths>();

@@ -19,7 +19,7 @@ const light = {
 export type MapColors = typeof light;
 
 const dark: MapColors = {
-  land: '#131B26',
+  land: '#0A0F17',
   grass: '#172B27',
   wood: '#153026',
   tree: '#1F4233',

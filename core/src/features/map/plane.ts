@@ -1,6 +1,6 @@
 import type { Position } from '../../geo';
 
-const METRES_PER_DEGREE = 111_195;
+export const METRES_PER_DEGREE = 111_195;
 
 /** Metres east and north from one position to another. A campus is small enough to be flat. */
 function offset(from: Position, to: Position): { east: number; north: number } {
@@ -17,7 +17,11 @@ export function bearing(from: Position, to: Position): number {
 }
 
 /** The point of a segment that is closest to a position. */
-export function closestOnSegment(position: Position, a: Position, b: Position): { at: Position; metres: number } {
+export function closestOnSegment(
+  position: Position,
+  a: Position,
+  b: Position,
+): { at: Position; metres: number } {
   const [start, end] = [offset(position, a), offset(position, b)];
   const [east, north] = [end.east - start.east, end.north - start.north];
   const unclamped = -(start.east * east + start.north * north) / (east ** 2 + north ** 2 || 1);
@@ -34,7 +38,11 @@ export function pairs<T>(items: readonly T[]): [T, T][] {
 }
 
 /** The item with the lowest measure, if any is below the limit. */
-export function closest<T>(items: readonly T[], measure: (item: T) => number, limit = Infinity): T | undefined {
+export function closest<T>(
+  items: readonly T[],
+  measure: (item: T) => number,
+  limit = Infinity,
+): T | undefined {
   let best: T | undefined;
   for (const item of items) {
     const value = measure(item);

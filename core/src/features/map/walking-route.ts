@@ -2,8 +2,9 @@ import type { NodeId } from 'ngraph.graph';
 import pathfinding from 'ngraph.path';
 import { metresBetween, type Position } from '../../geo';
 import type { BaseMap, Way, WayKind } from './contract';
-import { getFootpaths, type Segment } from './footpaths';
-import { closestOnSegment, pairs } from './plane';
+import { type Footpaths, getFootpaths, type Segment } from './footpaths';
+import { pairs } from './plane';
+import { type SnapPoint, snapToPaths } from './snap-to-paths';
 
 export interface Walk {
   metres: number;
@@ -14,7 +15,7 @@ export interface Stretch {
   from: Position;
   to: Position;
   metres: number;
-  /** None between a path and the place where the route starts or ends. */
+  /** Undefined between a path and the start or the end of the route. */
   way: Way | undefined;
 }
 
@@ -27,31 +28,70 @@ interface RouteOptions {
   avoidSteps?: boolean;
 }
 
-/** `off-map` means that one end is far from any path. */
+/** `off-map` means that one end is far from every path. */
 export type NoRoute = 'off-map' | 'no-path';
 
-const METRES_PER_MINUTE = 80;
-const FARTHEST_FROM_PATH_M = 200;
-/** A building has doors on several sides, so paths a little farther than the nearest are tried too. */
-const OTHER_DOORS_M = 20;
-const OFF_PATH_EFFORT = 3;
-const effort: Partial<Record<WayKind, number>> = { road: 1.25, lane: 1.1, steps: 1.3 };
-const LONGEST_ESTIMATE_M = 1500;
-const USUAL_DETOUR = 1.3;
+interface Endpoint {
+  id: 'start' | 'end';
+  position: Position;
+  snapPoints: SnapPoint[];
+}
 
-function walkOf(metres: number): Walk {
+const METRES_PER_MINUTE = 80;
+/** Endpoints closer than this are linked directly. */
+const MAX_DIRECT_DISTANCE_M = 20;
+const MAX_ESTIMATE_DISTANCE_M = 1500;
+const DETOUR_FACTOR = 1.3;
+const OFF_PATH_COST_FACTOR = 3;
+const costFactors: Partial<Record<WayKind, number>> = { road: 1.25, lane: 1.1, steps: 1.3 };
+
+function createWalk(metres: number): Walk {
   return { metres: Math.round(metres), minutes: Math.ceil(metres / METRES_PER_MINUTE) };
 }
 
-function waysOnto(segments: Segment[], place: Position): { segment: Segment; at: Position }[] {
-  const tried = segments.map((segment) => {
-    const { at, metres } = closestOnSegment(place, segment.ends[0], segment.ends[1]);
-    return { segment, at, metres };
+/** Adds the endpoints and their snap points to `graph`, and returns the ids of the added nodes. */
+function addEndpoints(graph: Footpaths['graph'], start: Endpoint, end: Endpoint): NodeId[] {
+  const addedIds: NodeId[] = [];
+  const snapIdBySegment = new Map<Segment, NodeId>();
+  for (const { id, position, snapPoints } of [start, end]) {
+    addedIds.push(graph.addNode(id, position).id);
+    for (const [index, { segment, at }] of snapPoints.entries()) {
+      const snapId = `${id}-${index}`;
+      addedIds.push(graph.addNode(snapId, at).id);
+      graph.addLink(id, snapId, undefined);
+      graph.addLink(snapId, segment.start.id, segment.way);
+      graph.addLink(snapId, segment.end.id, segment.way);
+      // Both endpoints can snap to the same segment.
+      const otherSnapId = snapIdBySegment.get(segment);
+      if (otherSnapId) graph.addLink(snapId, otherSnapId, segment.way);
+      snapIdBySegment.set(segment, snapId);
+    }
+  }
+  if (metresBetween(start.position, end.position) < MAX_DIRECT_DISTANCE_M)
+    graph.addLink(start.id, end.id, undefined);
+  return addedIds;
+}
+
+function searchGraph(
+  graph: Footpaths['graph'],
+  startId: NodeId,
+  endId: NodeId,
+  avoidSteps: boolean,
+): Stretch[] {
+  const pathfinder = pathfinding.aStar(graph, {
+    distance: (a, b, { data: way }) =>
+      metresBetween(a.data, b.data) * (way ? (costFactors[way.kind] ?? 1) : OFF_PATH_COST_FACTOR),
+    heuristic: (a, b) => metresBetween(a.data, b.data),
+    blocked: (_a, _b, { data: way }) => avoidSteps && way?.kind === 'steps',
   });
-  const nearest = tried.reduce((least, { metres }) => Math.min(least, metres), Infinity);
-  return nearest > FARTHEST_FROM_PATH_M
-    ? []
-    : tried.filter(({ metres }) => metres <= nearest + OTHER_DOORS_M);
+  // `find` returns the nodes from the end to the start.
+  const nodes = [...pathfinder.find(startId, endId)].reverse();
+  return pairs(nodes).map(([a, b]) => ({
+    from: a.data,
+    to: b.data,
+    metres: metresBetween(a.data, b.data),
+    way: (graph.getLink(a.id, b.id) ?? graph.getLink(b.id, a.id))?.data,
+  }));
 }
 
 export function findRoute(
@@ -61,54 +101,23 @@ export function findRoute(
   { avoidSteps = false }: RouteOptions = {},
 ): WalkingRoute | NoRoute {
   const { graph, segments } = getFootpaths(map);
-  const [starts, ends] = [waysOnto(segments, from), waysOnto(segments, to)];
-  if (starts.length === 0 || ends.length === 0) return 'off-map';
+  const start: Endpoint = { id: 'start', position: from, snapPoints: snapToPaths(segments, from) };
+  const end: Endpoint = { id: 'end', position: to, snapPoints: snapToPaths(segments, to) };
+  if (start.snapPoints.length === 0 || end.snapPoints.length === 0) return 'off-map';
 
-  const added: NodeId[] = [];
-  const addPlace = (position: Position): NodeId => {
-    added.push(`place ${added.length}`);
-    return graph.addNode(`place ${added.length - 1}`, position).id;
-  };
-  const joints = new Map<Segment, NodeId>();
-  const connect = (position: Position, onto: typeof starts): NodeId => {
-    const place = addPlace(position);
-    for (const { segment, at } of onto) {
-      const joint = addPlace(at);
-      graph.addLink(place, joint, undefined);
-      for (const other of [segment.ends[0].id, segment.ends[1].id, joints.get(segment)])
-        if (other !== undefined) graph.addLink(joint, other, segment.way);
-      joints.set(segment, joint);
-    }
-    return place;
-  };
-
-  const [start, end] = [connect(from, starts), connect(to, ends)];
-  if (metresBetween(from, to) < OTHER_DOORS_M) graph.addLink(start, end, undefined);
-  const nodes = pathfinding
-    .aStar(graph, {
-      distance: (a, b, { data: way }) =>
-        metresBetween(a.data, b.data) * (way ? (effort[way.kind] ?? 1) : OFF_PATH_EFFORT),
-      heuristic: (a, b) => metresBetween(a.data, b.data),
-      blocked: (_a, _b, { data: way }) => avoidSteps && way?.kind === 'steps',
-    })
-    .find(start, end);
-  const stretches = pairs([...nodes].reverse()).map(([a, b]) => ({
-    from: a.data,
-    to: b.data,
-    metres: metresBetween(a.data, b.data),
-    way: (graph.getLink(a.id, b.id) ?? graph.getLink(b.id, a.id))?.data,
-  }));
-  for (const id of added) graph.removeNode(id);
+  const temporaryIds = addEndpoints(graph, start, end);
+  const stretches = searchGraph(graph, start.id, end.id, avoidSteps);
+  for (const id of temporaryIds) graph.removeNode(id);
 
   if (stretches.length === 0) return 'no-path';
   return {
-    ...walkOf(stretches.reduce((sum, { metres }) => sum + metres, 0)),
+    ...createWalk(stretches.reduce((sum, { metres }) => sum + metres, 0)),
     stretches,
     hasSteps: stretches.some(({ way, metres }) => way?.kind === 'steps' && metres > 0),
   };
 }
 
-/** How long a walk takes. Where the map has no route, a short one is estimated from the straight line. */
+/** Without a route, estimates from the straight-line distance if that is at most 1.5 km. */
 export function estimateWalk(
   map: BaseMap,
   from: Position,
@@ -117,6 +126,6 @@ export function estimateWalk(
 ): Walk | undefined {
   const route = findRoute(map, from, to, options);
   if (typeof route === 'object') return { metres: route.metres, minutes: route.minutes };
-  const straight = metresBetween(from, to);
-  return straight <= LONGEST_ESTIMATE_M ? walkOf(straight * USUAL_DETOUR) : undefined;
+  const distance = metresBetween(from, to);
+  return distance <= MAX_ESTIMATE_DISTANCE_M ? createWalk(distance * DETOUR_FACTOR) : undefined;
 }

@@ -7,7 +7,7 @@ import type { SourceRecord } from '../../imports/content-import';
 import type { Reading } from '../../imports/reading';
 import { list } from '../../imports/table/cells';
 import { isBuilding, kindByTags, type TagRules } from '../map/osm-kinds';
-import { type OsmFeature, readOsm } from '../map/read-osm';
+import { type OsmFeature, readOsm, type Tags } from '../map/read-osm';
 
 const kindRules: TagRules<BuildingKind> = [
   ['dining', { amenity: 'restaurant cafe fast_food food_court canteen' }],
@@ -24,8 +24,16 @@ const wheelchairNotes = new Map([
   ['no', 'Not wheelchair accessible.'],
 ]);
 
-function fieldsOf({ tags, polygons }: OsmFeature, name: string): BuildingFields {
-  const center = centerOfMass({ type: 'MultiPolygon', coordinates: polygons }).geometry.coordinates;
+/** A building can also be a single node, or an open line where the extract's edge cuts its outline. */
+function findCenter({ polygons, lines, point }: OsmFeature): number[] | undefined {
+  if (polygons.length > 0)
+    return centerOfMass({ type: 'MultiPolygon', coordinates: polygons }).geometry.coordinates;
+  if (lines.length > 0)
+    return centerOfMass({ type: 'MultiLineString', coordinates: lines }).geometry.coordinates;
+  return point;
+}
+
+function createFields(tags: Tags, name: string, center: number[]): BuildingFields {
   const code = [tags.ref, tags.short_name].find((text) => /^[\p{Lu}\d-]{1,10}$/u.test(text ?? '')) ?? '';
   const otherNames = [tags.short_name, tags.alt_name, tags.loc_name, tags.official_name, tags.old_name];
   const kind = kindByTags(kindRules, tags);
@@ -46,9 +54,16 @@ function fieldsOf({ tags, polygons }: OsmFeature, name: string): BuildingFields 
 
 /** The named buildings of an OpenStreetMap extract. */
 export async function* readOsmBuildings({ file }: Reading): AsyncIterable<SourceRecord<BuildingFields>> {
-  for (const feature of await readOsm(file)) {
-    const { id, tags, polygons } = feature;
-    if (tags.name && polygons.length > 0 && (isBuilding(tags) || tags.leisure === 'stadium'))
-      yield { key: id, fields: fieldsOf(feature, tags.name) };
+  const features = await readOsm(file);
+  const buildings = features.filter(({ tags }) => isBuilding(tags) || tags.leisure === 'stadium');
+  const buildingNames = new Set(buildings.map(({ tags }) => tags.name));
+  // The halls of a quadrangle are often mapped as named parts of one building.
+  const parts = features.filter(({ tags }) => tags['building:part'] && !buildingNames.has(tags.name));
+
+  for (const feature of [...buildings, ...parts]) {
+    const { id, tags } = feature;
+    if (!tags.name) continue;
+    const center = findCenter(feature);
+    if (center) yield { key: id, fields: createFields(tags, tags.name, center) };
   }
 }

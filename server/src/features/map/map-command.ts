@@ -15,8 +15,10 @@ async function makeMap(file: ImportFile): Promise<void> {
   await writeBaseMap(folder, map);
   const buildings = map.areas.filter(({ kind }) => kind === 'building').length;
   const walkable = map.ways.filter((way) => way.walkable).length;
-  console.log(`Wrote ${mapPath(folder)}. Buildings drawn: ${buildings}. Paths and roads to walk on: ${walkable}.`);
-  console.log(`To list its named buildings in the app: npm run campus -- import buildings ${file.name}`);
+  console.log(
+    `Wrote ${mapPath(folder)}. Buildings drawn: ${buildings}. Paths and roads to walk on: ${walkable}.`,
+  );
+  console.log(`To list its named buildings in the app: npm run campus -- import buildings ${file.path}`);
 }
 
 export function addMapCommand(program: Command): void {

@@ -7,7 +7,7 @@ import List from 'lucide-react-native/icons/list';
 import { type ReactNode, useState } from 'react';
 import { useCampus, useDevice, useNow, usePreference } from '../../../data';
 import { useGoBack } from '../../../shell';
-import { Button, Card, SheetPanel, SwitchRow } from '../../../ui';
+import { Button, Card, SheetPanel, SwitchRow, useAnnounce } from '../../../ui';
 import { ButtonRow } from '../../buildings/button-row';
 import { avoidStepsPreference } from '../use-walk';
 import { ErrorBanner } from './error-banner';
@@ -23,6 +23,11 @@ function useRouteSummary(route: WalkingRoute | undefined): { title: string; subt
     title: `${route.minutes} min walk`,
     subtitle: `${formatDistance(route.metres, campus.locale)} · Arrive ${format.time(now + route.minutes * MINUTE)}`,
   };
+}
+
+function getTitleWithoutRoute({ start, error }: Directions): string {
+  if (!error) return 'Finding your way…';
+  return start || error === 'no-map' ? 'No campus route' : 'Where are you starting?';
 }
 
 interface DirectionsPanelProps {
@@ -41,7 +46,9 @@ export function DirectionsPanel({
   const goBack = useGoBack();
   const [avoidSteps, setAvoidSteps] = usePreference(avoidStepsPreference);
   const [showTurns, setShowTurns] = useState(false);
-  const summary = useRouteSummary(route) ?? { title: error ? 'No walking route' : 'Finding your way…' };
+  const summary = useRouteSummary(route) ?? { title: getTitleWithoutRoute(directions) };
+
+  useAnnounce(summary.title);
 
   return (
     <SheetPanel {...summary} onClose={goBack}>

@@ -75,6 +75,7 @@ export function RouteMap({
         )
       }
       buildings={landmarks}
+      hideClusters
       selected={destination}
       lines={lines}
       pins={startPin ? [startPin] : []}

@@ -36,7 +36,11 @@ export function CampusMap({ header, dropdown, panel, controls, ...content }: Cam
   );
 
   return (
-    <View onLayout={onMapLayout} style={[styles.fill, { backgroundColor: mapColors(dark).land }]}>
+    <View
+      testID="campus-map"
+      onLayout={onMapLayout}
+      style={[styles.fill, { backgroundColor: mapColors(dark).land }]}
+    >
       {/* The overlay precedes the map so that screen readers and the Tab key reach it first. */}
       <KeyboardAvoidingView
         behavior="padding"

@@ -21,6 +21,8 @@ const CAMERA_ANIMATION_MS = 450;
 export interface MapContent {
   buildings: readonly Building[];
   selected: Building | undefined;
+  /** Omits buildings that are too close together, instead of drawing their count. */
+  hideClusters?: boolean;
   lines: readonly OverlayLine[];
   /** Drawn above the buildings. */
   pins: readonly MapPin[];
@@ -47,6 +49,7 @@ export function MapCanvas(props: MapContent & { map: BaseMap; viewport: Viewport
     buildings,
     selected,
     viewport,
+    hideClusters: props.hideClusters,
     camera: camera.current,
     onSelectBuilding,
     onExpandCluster: camera.moveTo,

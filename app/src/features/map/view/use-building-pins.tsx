@@ -32,6 +32,7 @@ interface BuildingPinOptions {
   buildings: readonly Building[];
   /** Drawn larger and on top, even if it is clustered or not among `buildings`. */
   selected: Building | undefined;
+  hideClusters: boolean | undefined;
   camera: Camera;
   viewport: Viewport;
   onSelectBuilding: SelectBuilding | undefined;
@@ -39,11 +40,12 @@ interface BuildingPinOptions {
 }
 
 export function useBuildingPins(options: BuildingPinOptions): MapPin[] {
-  const { buildings, selected, camera, viewport, onSelectBuilding, onExpandCluster } = options;
+  const { buildings, selected, hideClusters, camera, viewport, onSelectBuilding, onExpandCluster } = options;
   const index = useMemo(() => createClusterIndex(buildings), [buildings]);
   const visible = useMemo(() => listVisiblePoints(index, camera, viewport), [index, camera, viewport]);
+  const clusters = hideClusters ? [] : visible.clusters;
   return [
-    ...visible.clusters.map((cluster) =>
+    ...clusters.map((cluster) =>
       createClusterPin(cluster, () => onExpandCluster(cluster.position, cluster.expansionZoom)),
     ),
     ...visible.buildings

@@ -15,6 +15,8 @@ export interface RowProps {
   icon?: IconShape;
   tone?: Tone;
   leading?: ReactNode;
+  /** Like `leading`, but it moves above the title when large text leaves too little width. */
+  leadingText?: ReactNode;
   /** A time or an amount, at the end of the row. */
   value?: string | null;
   /** Takes the chevron's place. */
@@ -39,6 +41,7 @@ function RowContent({
   icon,
   tone,
   leading,
+  leadingText,
   value,
   trailing,
   action,
@@ -52,6 +55,7 @@ function RowContent({
     <>
       {icon ? <IconDisc icon={icon} tone={tone} /> : leading}
       <View style={styles.middle}>
+        {leadingText}
         <View style={styles.texts}>
           <Text kind="strong" tone={tone} lines={lines}>
             {title}

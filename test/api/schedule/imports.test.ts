@@ -116,3 +116,21 @@ test('a truncated enrollments file is refused and removes nothing', async ({ cam
   ).rejects.toThrow('would remove 30');
   expect(await campus.db.selectFrom('enrollments').selectAll().execute()).toHaveLength(40);
 });
+
+test("a row that is repeated in a term's first file is stored once", async ({ campus }) => {
+  const { added } = await importEnrollments(campus, [
+    { account: 'student', crn: '101' },
+    { account: 'student', crn: '101' },
+  ]);
+  expect(added.count).toBe(1);
+});
+
+test.for(['U2', 'U1'])(
+  "a bad row in a term's first file is reported once, when the last row is %s",
+  async (lastId, { campus }) => {
+    const csv = `ID,Term,CRN,Role\nU1,${TERM},101\nU3,${TERM},101,dean\n${lastId},${TERM},101`;
+    expect((await campus.import('enrollments', 'enrollments.csv', csv)).problems).toMatchObject([
+      { line: 3 },
+    ]);
+  },
+);

@@ -67,7 +67,7 @@ export function DayList(props: DayListProps): ReactNode {
           <SessionRow
             key={session.id}
             session={session}
-            showsCode
+            showsDetails
             extraBadges={getBadges(session)}
             action={
               session.course.role === 'instructor' &&

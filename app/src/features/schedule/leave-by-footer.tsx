@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCampus, useNow } from '../../data';
 import { useGo } from '../../shell';
-import { Icon, Inline, space, Tappable, Text } from '../../ui';
+import { Icon, space, Stack, Tappable, Text } from '../../ui';
 import { usePanelColors } from './use-panel-colors';
 import { useWalkFromDevice } from './use-walk-from-device';
 import { useWalkMinutes } from './use-walk-minutes';
@@ -31,7 +31,7 @@ function useLeaveBy(next: NextClass): LeaveBy | undefined {
   const plan = planFromDevice ?? planWalkFromPreviousSession(day, session, getWalkMinutes);
   if (!isUpcoming || !plan) return undefined;
   const origin = planFromDevice ? undefined : findPreviousSession(day, session);
-  const originName = origin ? origin.buildingCode || origin.buildingName : 'here';
+  const originName = origin?.course.code ?? 'here';
   return {
     title: plan.leaveAt <= now ? 'Leave now' : `Leave by ${format.time(plan.leaveAt)}`,
     detail: plan.shortGapMinutes === null ? `${describeWalk(plan)} from ${originName}` : describeWalk(plan),
@@ -50,8 +50,8 @@ export function LeaveByFooter({ next, buildingId }: { next: NextClass; buildingI
       style={[styles.footer, { backgroundColor: footerBackground }]}
     >
       <Icon icon={Footprints} tone={tone} size={18} />
-      <Inline wrap grow style={styles.text}>
-        <Text kind="detail" tone={tone} bold tabular>
+      <Stack gap="none" grow>
+        <Text kind={leaveBy ? 'strong' : 'detail'} tone={tone} bold tabular>
           {leaveBy?.title ?? 'Directions'}
         </Text>
         {leaveBy && (
@@ -59,7 +59,7 @@ export function LeaveByFooter({ next, buildingId }: { next: NextClass; buildingI
             {leaveBy.detail}
           </Text>
         )}
-      </Inline>
+      </Stack>
       <Icon icon={ChevronRight} tone={tone} size={18} />
     </Tappable>
   );
@@ -73,5 +73,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  text: { rowGap: 0 },
 });

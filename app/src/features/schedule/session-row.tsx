@@ -15,7 +15,8 @@ interface SessionRowProps {
   session: ClassSession;
   /** Shows the weekday and start time instead of the start and end times. */
   showsWeekday?: boolean;
-  showsCode?: boolean;
+  /** Adds the course code, the lecturer's note and a moved session's former time or room. */
+  showsDetails?: boolean;
   extraBadges?: BadgeProps[];
   action?: ReactNode;
 }
@@ -58,7 +59,7 @@ function TimeColumn({ session, showsWeekday }: SessionRowProps): ReactNode {
 export function SessionRow({
   session,
   showsWeekday,
-  showsCode,
+  showsDetails,
   extraBadges = [],
   action,
 }: SessionRowProps): ReactNode {
@@ -66,6 +67,7 @@ export function SessionRow({
   const { format } = useCampus();
   const now = useNow();
   const go = useGo();
+  const statusLabel = status === 'moved' && !showsDetails ? 'Moved' : describeStatus(session, format);
   const isInProgress = isActiveSession(session) && startsAt <= now && now < endsAt;
   const badges: BadgeProps[] = isInProgress
     ? [{ label: 'Now', tone: 'success' }, ...extraBadges]
@@ -73,26 +75,24 @@ export function SessionRow({
   return (
     <Row
       title={course.title}
-      detail={showsCode ? course.code : undefined}
+      detail={showsDetails ? course.code : undefined}
       label={[getSessionLabel(session, format), ...badges.map(({ label }) => label)].join(', ')}
-      leading={<TimeColumn session={session} showsWeekday={showsWeekday} />}
+      leadingText={<TimeColumn session={session} showsWeekday={showsWeekday} />}
       action={action}
       onPress={buildingId ? () => go('Building', { id: buildingId }) : undefined}
     >
-      <Text kind="detail" tone={showsCode ? 'text' : 'muted'}>
+      <Text kind="detail" tone={showsDetails ? 'text' : 'muted'}>
         {describePlace(session)}
       </Text>
       {(status !== 'as-usual' || badges.length > 0) && (
         <Inline gap="xs" wrap style={styles.badges}>
-          {status !== 'as-usual' && (
-            <Badge label={describeStatus(session, format)} tone={statusTones[status]} />
-          )}
+          {status !== 'as-usual' && <Badge label={statusLabel} tone={statusTones[status]} />}
           {badges.map((badge) => (
             <Badge key={badge.label} {...badge} />
           ))}
         </Inline>
       )}
-      {!!note && <Text kind="detail">{note}</Text>}
+      {showsDetails && !!note && <Text kind="detail">{note}</Text>}
     </Row>
   );
 }

@@ -36,7 +36,7 @@ export function WeekBlock({ session, onPress }: { session: ClassSession; onPress
         kind="caption"
         tone={tone}
         bold
-        lines={statusLabel ? 1 : 2}
+        lines={2}
         style={[styles.field, !isActiveSession(session) && styles.strikethrough]}
       >
         {isWide ? code : addWrapPoint(code)}

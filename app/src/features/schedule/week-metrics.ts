@@ -1,16 +1,17 @@
 import { type ClockTime, clockTimeOf, minutesOf, weekdayOf } from '@campus/core/campus-time';
-import type { ClassDay } from '@campus/core/features/schedule/class-days';
+import type { ClassDay, ClassSession } from '@campus/core/features/schedule/class-days';
 import { assignColumns, getHourRange } from '@campus/core/features/schedule/week-layout';
 import type { ViewStyle } from 'react-native';
 
 // These sizes are multiples of the caption line height, so the grid scales with the text size setting.
-const MIN_HOUR_HEIGHT = 3.5;
+const MIN_HOUR_HEIGHT = 4.25;
+/** Fits a code that wraps onto two lines, and the time. A status takes one more line. */
 const MIN_BLOCK_HEIGHT = 3.4;
 const AXIS_WIDTH = 2.75;
 const COLUMN_WIDTH = 2.9;
 /** Fits the word "Cancelled". */
-const CHANGED_COLUMN_WIDTH = 4.2;
-const EMPTY_WEEKEND_WIDTH = 1.6;
+const CANCELLED_COLUMN_WIDTH = 4.2;
+const EMPTY_WEEKEND_WIDTH = 1.75;
 
 /** A shorter session doesn't stretch the time scale any further. */
 const MIN_FITTED_MINUTES = 20;
@@ -25,13 +26,16 @@ export interface WeekMetrics {
   getOffset: (time: ClockTime) => number;
 }
 
-/** Chooses the time scale at which the week's shortest session can show its code and time. */
+function getMinHeightPerMinute({ startTime, endTime, status }: ClassSession): number {
+  const minHeight = status === 'as-usual' ? MIN_BLOCK_HEIGHT : MIN_BLOCK_HEIGHT + 1;
+  return minHeight / Math.max(MIN_FITTED_MINUTES, minutesOf(endTime) - minutesOf(startTime));
+}
+
+/** Chooses the time scale at which every session can show its code, time and status. */
 export function computeWeekMetrics(week: ClassDay[], lineHeight: number): WeekMetrics {
   const sessions = week.flatMap((day) => day.sessions);
   const { firstHour, lastHour } = getHourRange(sessions);
-  const durations = sessions.map(({ startTime, endTime }) => minutesOf(endTime) - minutesOf(startTime));
-  const shortestMinutes = Math.max(MIN_FITTED_MINUTES, Math.min(...durations));
-  const minuteHeight = lineHeight * Math.max(MIN_HOUR_HEIGHT / 60, MIN_BLOCK_HEIGHT / shortestMinutes);
+  const minuteHeight = lineHeight * Math.max(MIN_HOUR_HEIGHT / 60, ...sessions.map(getMinHeightPerMinute));
   return {
     lineHeight,
     axisWidth: AXIS_WIDTH * lineHeight,
@@ -44,8 +48,8 @@ export function computeWeekMetrics(week: ClassDay[], lineHeight: number): WeekMe
 function getRelativeWidth({ date, sessions }: ClassDay): number {
   if (sessions.length === 0) return weekdayOf(date) >= SATURDAY ? EMPTY_WEEKEND_WIDTH : COLUMN_WIDTH;
   const columnCount = Math.max(...assignColumns(sessions).map(({ columns }) => columns));
-  const hasChange = sessions.some(({ status }) => status !== 'as-usual');
-  return columnCount * (hasChange ? CHANGED_COLUMN_WIDTH : COLUMN_WIDTH);
+  const hasCancellation = sessions.some(({ status }) => status === 'cancelled');
+  return columnCount * (hasCancellation ? CANCELLED_COLUMN_WIDTH : COLUMN_WIDTH);
 }
 
 /** A day's minimum width. Spare width is shared in proportion to it. */

@@ -5,7 +5,7 @@ import {
   type TermSummary,
 } from '@campus/core/features/schedule/console-contract';
 import { describeHours, formatWeekday } from '@campus/core/features/schedule/wording';
-import { TextField, Typography } from '@mui/material';
+import { Box, TextField, Typography } from '@mui/material';
 import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useDebouncedEvent } from 'react-admin';
@@ -18,12 +18,12 @@ import { QueryView } from '../../ui/query-view';
 const SEARCH_DEBOUNCE_MS = 250;
 const headings = ['Course', 'Title', 'Section', 'Meets', 'Instructor', 'Students', 'Waitlisted'];
 
-/** Returns one line for each distinct time and location, such as "Mon Wed 9:00 AM – 9:50 AM, ENG 204". */
+/** Returns one entry for each distinct time and location, with the location on a second line. */
 function describeMeetings({ meetings, online }: SectionSummary, format: CampusFormat): string[] {
   if (meetings.length === 0) return [online ? 'Online' : 'To be announced'];
   const weekdaysByPattern = new Map<string, Set<string>>();
   for (const meeting of meetings) {
-    const pattern = [describeHours(meeting, format), meeting.location].filter(Boolean).join(', ');
+    const pattern = [describeHours(meeting, format), meeting.location].filter(Boolean).join('\n');
     const weekdays = weekdaysByPattern.get(pattern) ?? new Set();
     weekdaysByPattern.set(pattern, weekdays.add(formatWeekday(meeting.weekday, format, 'shortWeekday')));
   }
@@ -32,8 +32,13 @@ function describeMeetings({ meetings, online }: SectionSummary, format: CampusFo
 
 function buildRow(summary: SectionSummary, format: CampusFormat): ReactNode[] {
   const { code, title, section, instructor, studentCount, waitlistCount } = summary;
-  const meetingLines = describeMeetings(summary, format).map((line) => <div key={line}>{line}</div>);
-  return [code, title, section, meetingLines, instructor, studentCount, waitlistCount];
+  const meetingLines = describeMeetings(summary, format).map((line) => (
+    <Box key={line} sx={{ whiteSpace: 'pre' }}>
+      {line}
+    </Box>
+  ));
+  const codeCell = <Box sx={{ whiteSpace: 'nowrap', fontWeight: 600 }}>{code}</Box>;
+  return [codeCell, title, section, meetingLines, instructor, studentCount, waitlistCount];
 }
 
 export function SectionTable({ summary: { term, calendarEntry } }: { summary: TermSummary }): ReactNode {

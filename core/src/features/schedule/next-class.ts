@@ -55,7 +55,7 @@ export function summarizeClasses(schedule: Schedule, now: Instant, zone: Zone): 
   const next = findNextClass(schedule, now, zone);
   const week = listClassDays(schedule, today, addDays(today, CHANGE_LOOKAHEAD_DAYS), zone);
   const changed = week.flatMap(({ sessions }) => sessions).filter(({ change }) => change);
-  const sameDay = next?.day.sessions ?? [];
+  const sameDay = next?.day.sessions.filter(({ startsAt }) => startsAt >= next.session.startsAt) ?? [];
   const otherSessions = [...changed, ...sameDay]
     .filter(({ id, endsAt }) => endsAt > now && id !== next?.session.id)
     .filter((session, index, all) => all.findIndex(({ id }) => id === session.id) === index)

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { copyRowBatches } from '../../../imports/copy-rows';
 import type { ImportKind } from '../../../imports/import-kind';
 import { announceWaitlistNews } from '../../waitlists/announce-news';
-import { enrollmentColumns, readEnrollmentBatches } from './read-enrollments';
+import { tryCopyNewTerms } from './copy-new-terms';
+import { enrollmentColumns, readEnrollmentBatches, toEnrollmentCells } from './read-enrollments';
 import { replaceByTerm } from './replace-by-term';
 
 export const enrollmentsImport: ImportKind = {
@@ -16,21 +17,17 @@ export const enrollmentsImport: ImportKind = {
   },
 
   async store(importing) {
+    const copied = await tryCopyNewTerms(importing);
+    if (copied) return copied;
+
     await sql`
       create temporary table incoming on commit drop as
       select university_id, term, section, role, status, position, offer_expires_at, false as gone
       from enrollments with no data
     `.execute(importing.db);
-    await copyRowBatches(importing.client, 'incoming', readEnrollmentBatches(importing.reading), (row) => [
-      row.universityId,
-      row.term,
-      row.section,
-      row.role,
-      row.status,
-      row.position,
-      row.offerExpiresAt,
-      row.status === 'dropped',
-    ]);
+    await copyRowBatches(importing.client, 'incoming', readEnrollmentBatches(importing.reading), (row) =>
+      toEnrollmentCells(row, row.status === 'dropped'),
+    );
     const changes = await replaceByTerm(importing, {
       table: 'enrollments',
       key: ['university_id', 'term', 'section'],

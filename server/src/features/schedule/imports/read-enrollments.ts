@@ -1,6 +1,7 @@
 import { instantOf, isoInstant, type Zone } from '@campus/core/campus-time';
 import type { EnrollmentRole } from '@campus/core/features/schedule/contract';
 import type { Standing } from '@campus/core/features/waitlists/rules';
+import type { Cell } from '../../../imports/copy-rows';
 import { type Reading, zoneOf } from '../../../imports/reading';
 import { oneOf, wholeNumber } from '../../../imports/table/cells';
 import { BadCell, type CellReader, optional, required } from '../../../imports/table/columns';
@@ -64,6 +65,20 @@ export interface Enrollment extends SectionKey, Omit<Standing, 'status'> {
   universityId: string;
   role: EnrollmentRole;
   status: Standing['status'] | 'dropped';
+}
+
+/** Returns the cells for COPY in the table's column order. `lastCell` is `source`, or the staging table's `gone`. */
+export function toEnrollmentCells(row: Enrollment, lastCell: Cell): Cell[] {
+  return [
+    row.universityId,
+    row.term,
+    row.section,
+    row.role,
+    row.status,
+    row.position,
+    row.offerExpiresAt,
+    lastCell,
+  ];
 }
 
 export async function* readEnrollmentBatches(reading: Reading): AsyncIterable<Enrollment[]> {

@@ -1,6 +1,7 @@
+import { emailAddress } from '@campus/core/features/directory/content';
 import { searchText } from '@campus/core/search-text';
 import { oneOf, text } from '../../imports/table/cells';
-import { optional, type RowOf } from '../../imports/table/columns';
+import { BadCell, optional, type RowOf } from '../../imports/table/columns';
 
 const STUDENT = /\b(students?|undergrad\w*|(post)?grad(uate)?s?)\b/;
 const EMPLOYEE =
@@ -14,6 +15,12 @@ function affiliation(cell: string): 'student' | 'employee' | 'other' {
 
 /** Any mark but a clear "no" counts, since a wrong guess would publish someone who asked not to be. */
 const isMarked = (cell: string): boolean => !/^(no?|false|falsch|faux|falso|0|public)$/i.test(cell);
+
+/** The address is part of an entry's key, so an invalid one must fail here and not pass for another person. */
+function readEmail(cell: string): string {
+  if (!emailAddress.safeParse(cell).success) throw new BadCell(`"${cell}" is not one e-mail address.`);
+  return cell;
+}
 
 export const columns = {
   name: optional(['Name', 'Display name', 'Full name', 'cn'], text, 'Ada Byron'),
@@ -39,7 +46,7 @@ export const columns = {
     text,
     '607 555 0100',
   ),
-  email: optional(['Email', 'Work email', 'Email address', 'Mail'], text, 'ada@example.edu'),
+  email: optional(['Email', 'Work email', 'Email address', 'Mail'], readEmail, 'ada@example.edu'),
   building: optional(['Building', 'Building code', 'Office', 'Office location', 'Location'], text, 'MATH'),
   room: optional(['Room', 'Room number'], text, '214'),
   affiliation: optional(

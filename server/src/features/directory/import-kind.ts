@@ -62,12 +62,15 @@ async function* readEntries(
   reading: Reading,
   withheld: Set<string>,
 ): AsyncIterable<SourceRecord<DirectoryFields>> {
-  const keyOf = (row: Partial<DirectoryRow>): string | undefined =>
-    nameOf(row) &&
-    [row.firstName, row.lastName, row.email, row.department].every((cell) => cell !== undefined)
-      ? entryKey(row)
-      : undefined;
-  for await (const { line, row } of readTable(reading, { columns, keyOf })) {
+  function getBadRowKey(row: Partial<DirectoryRow>): string | undefined {
+    const key = entryKey(row);
+    const keyCells = [row.firstName, row.lastName, row.email, row.department];
+    const isIdentified = nameOf(row) && keyCells.every((cell) => cell !== undefined);
+    // An unidentified row blocks all removals, which must not keep a withheld person listed.
+    return isIdentified || withheld.has(key) ? key : undefined;
+  }
+
+  for await (const { line, row } of readTable(reading, { columns, keyOf: getBadRowKey })) {
     const key = entryKey(row);
     if (withheld.has(key)) continue;
     const name = nameOf(row);

@@ -3,14 +3,18 @@ import {
   getDirectoryEntry,
   searchDirectory,
 } from '@campus/core/features/directory/contract';
+import { searchText } from '@campus/core/search-text';
+import { LRUCache } from 'lru-cache';
 import { liveRecord } from '../../content/content-table';
 import type { Context } from '../../context';
 import { notFound } from '../../http/errors';
-import { type Route, route } from '../../http/route';
+import { type Call, type Route, route } from '../../http/route';
 import { holdPlaceMatcher, type MatchPlace } from '../buildings/match-place';
-import { directorySearch, type Found } from './search';
+import { createDirectorySearch, type DirectoryRecord } from './search';
 
-function entryOf({ id, fields }: Found, matchPlace: MatchPlace): DirectoryEntry {
+const REPLY_CACHE_BYTES = 16 * 1024 * 1024;
+
+function buildEntry({ id, fields }: DirectoryRecord, matchPlace: MatchPlace): DirectoryEntry {
   const { kind, name, title, department, phone, email, building, room } = fields;
   const place = building ? matchPlace(building) : undefined;
   return {
@@ -27,18 +31,51 @@ function entryOf({ id, fields }: Found, matchPlace: MatchPlace): DirectoryEntry 
   };
 }
 
+function createSearchRoute(context: Context, getPlaceMatcher: () => Promise<MatchPlace>): Route {
+  const search = createDirectorySearch(context);
+  // Everyone types the same first few letters, and those queries have the longest replies.
+  const getReplyCache = context.hold({
+    tables: ['directory', 'buildings'],
+    load: () =>
+      Promise.resolve(
+        new LRUCache<string, Buffer>({
+          max: 5000,
+          maxSize: REPLY_CACHE_BYTES,
+          sizeCalculation: (body) => body.length,
+        }),
+      ),
+  });
+
+  async function getReplyBody(query: string): Promise<Buffer> {
+    const cache = await getReplyCache();
+    const cached = cache.get(query);
+    if (cached) return cached;
+    const matchPlace = await getPlaceMatcher();
+    const items = (await search(query)).map((record) => buildEntry(record, matchPlace));
+    const body = Buffer.from(JSON.stringify({ items }));
+    cache.set(query, body);
+    return body;
+  }
+
+  return {
+    endpoint: searchDirectory,
+    async handle(call) {
+      const { input, reply } = call as Call<typeof searchDirectory>;
+      const body = await getReplyBody(searchText(input.q));
+      reply.type('application/json; charset=utf-8');
+      return body;
+    },
+  };
+}
+
 export function directoryRoutes(context: Context): Route[] {
-  const search = directorySearch(context);
-  const matcher = holdPlaceMatcher(context);
+  const getPlaceMatcher = holdPlaceMatcher(context);
   return [
-    route(searchDirectory, async ({ input }) => {
-      const matchPlace = await matcher();
-      return { items: (await search(input.q)).map((found) => entryOf(found, matchPlace)) };
-    }),
+    createSearchRoute(context, getPlaceMatcher),
     route(getDirectoryEntry, async ({ input: { id } }) => {
       const fields = await liveRecord(context.db, 'directory', context.clock.now(), id);
       if (!fields) throw notFound();
-      return entryOf({ id, fields }, await matcher());
+      return buildEntry({ id, fields }, await getPlaceMatcher());
     }),
   ];
 }

@@ -3,82 +3,111 @@ import type { DirectoryFields } from '@campus/core/features/directory/content';
 import { MAX_RESULTS } from '@campus/core/features/directory/contract';
 import { searchText } from '@campus/core/search-text';
 import type { Context } from '../../context';
-import { spellerOf } from './spelling';
+import { createSpellChecker } from './spelling';
 
-const ENOUGH_WITHOUT_GUESSING = 5;
-const SHORTEST_GUESSED_QUERY = 3;
-const MOST_WORDS = 8;
+const FUZZY_BELOW_MATCH_COUNT = 5;
+const MIN_FUZZY_QUERY_LENGTH = 3;
+const MAX_QUERY_WORDS = 8;
 
-export interface Found {
+export interface DirectoryRecord {
   id: string;
   fields: DirectoryFields;
 }
 
-const live = `select id, fields, search_name from directory where deleted_by is null and not draft
-  and coalesce(publish_at <= $1, true) and coalesce(expire_at > $1, true)`;
+const selectLive = `select id, fields, search_name from directory where deleted_by is null and not draft
+  and (publish_at is null or publish_at <= $1) and (expire_at is null or expire_at > $1)`;
 
-// A short query matches tens of thousands of names. Reading only the first few in index order keeps it quick,
-// and the word index is asked for the rest only when those don't fill the reply.
-const byPrefix = {
+// A subselect hides a parameter's value from the planner, so that PostgreSQL reuses one generic plan.
+// Planning each call would take longer than executing it.
+const inPrefixRange = 'between (select $2::text) and (select $3::text)';
+const matchesWords = (parameter: string): string =>
+  `name_words(search_name) @@ (select ${parameter}::tsquery)`;
+
+// A short query matches tens of thousands of names. The B-tree indexes yield the first few in order,
+// and the word index is read only when those do not fill the reply.
+const prefixStatement = {
   name: 'directory by prefix',
   text: `
-    with starting as (
-      (${live} and search_name between $2 and $3 order by search_name limit ${MAX_RESULTS})
+    with prefix_matches as (
+      (${selectLive} and search_name ${inPrefixRange} order by search_name limit ${MAX_RESULTS})
       union all
-      (${live} and surname_first(search_name) between $2 and $3 and not starts_with(search_name, $2)
+      (${selectLive} and surname_first(search_name) ${inPrefixRange} and not starts_with(search_name, $2)
         order by surname_first(search_name) limit ${MAX_RESULTS})
     ), ranked as (
-      select id, fields, search_name <> $2 as partial, not name_words(search_name) @@ $5::tsquery as unfinished,
-        fields ->> 'kind' = 'person' as person, surname_first(search_name) as surname
+      select id, fields, search_name <> $2 as is_partial_name, not name_words(search_name) @@ $5::tsquery as is_partial_word,
+        fields ->> 'kind' = 'person' as is_person, surname_first(search_name) as surname
       from (
-        table starting
-        union all (${live} and name_words(search_name) @@ $4::tsquery and fields ->> 'kind' = 'department' limit 10)
-        union all (${live} and name_words(search_name) @@ $4 and (select count(*) from starting) < ${MAX_RESULTS} limit 200)
+        table prefix_matches
+        union all (${selectLive} and ${matchesWords('$4')} and fields ->> 'kind' = 'department' limit 10)
+        union all (${selectLive} and ${matchesWords('$4')} and (select count(*) from prefix_matches) < ${MAX_RESULTS} limit 200)
       ) as matches
     )
-    select distinct on (partial, unfinished, person, surname, id) id, fields from ranked
-    order by partial, unfinished, person, surname, id limit ${MAX_RESULTS}`,
+    select distinct on (is_partial_name, is_partial_word, is_person, surname, id) id, fields from ranked
+    order by is_partial_name, is_partial_word, is_person, surname, id limit ${MAX_RESULTS}`,
 };
 
-const byGuess = {
-  name: 'directory by guess',
+const fuzzyStatement = {
+  name: 'directory by corrected words',
   text: `
-    select id, fields from (${live} and name_words(search_name) @@ $2::tsquery limit 200) as matches
+    select id, fields from (${selectLive} and ${matchesWords('$2')} limit 200) as matches
     order by ts_rank(name_words(search_name), $3::tsquery) desc, surname_first(search_name), id limit ${MAX_RESULTS}`,
 };
 
-/** Searches names by the start of each word, in any order. With few matches, it also allows a typo in each word. */
-export function directorySearch({ pool, hold, clock }: Context): (query: string) => Promise<Found[]> {
-  const speller = hold({
+function needsFuzzySearch(query: string, matches: DirectoryRecord[]): boolean {
+  if (matches.length >= FUZZY_BELOW_MATCH_COUNT || query.length < MIN_FUZZY_QUERY_LENGTH) return false;
+  return !matches.some(({ fields }) => searchText(fields.name) === query);
+}
+
+/**
+ * Searches names by word prefix, in any word order. With few matches, it also allows one typo in each word.
+ * `query` must be the output of `searchText`, which leaves no character that is special in a tsquery.
+ */
+export function createDirectorySearch({
+  pool,
+  hold,
+  clock,
+}: Context): (query: string) => Promise<DirectoryRecord[]> {
+  const getSpellChecker = hold({
     tables: ['directory'],
     period: DAY,
     async load() {
       const { rows } = await pool.query<{ word: string }>(
         `select distinct string_to_table(search_name, ' ') as word from directory where deleted_by is null`,
       );
-      return spellerOf(rows.map(({ word }) => word));
+      return createSpellChecker(rows.map(({ word }) => word));
     },
   });
-  const find = async (statement: typeof byPrefix, ...values: string[]): Promise<Found[]> =>
-    (await pool.query<Found>({ ...statement, values: [new Date(clock.now()), ...values] })).rows;
+  const runStatement = async (
+    statement: typeof prefixStatement,
+    ...values: string[]
+  ): Promise<DirectoryRecord[]> =>
+    (await pool.query<DirectoryRecord>({ ...statement, values: [new Date(clock.now()), ...values] })).rows;
+
+  async function searchFuzzily(words: string[]): Promise<DirectoryRecord[]> {
+    const corrections = words.map(await getSpellChecker());
+    if (corrections.flat().length === 0) return [];
+    const clauses = corrections.map(
+      (options, index) =>
+        `(${[`${words[index]}:*`, ...options.map((option) => option.join('&'))].join('|')})`,
+    );
+    return runStatement(fuzzyStatement, clauses.join('&'), words.join('|'));
+  }
 
   return async (query) => {
-    // Only letters and digits are left, so the words are safe inside a text search query.
-    const typed = searchText(query);
-    const words = typed.split(' ').slice(0, MOST_WORDS);
-    const prefixes = words.map((word) => `${word}:*`);
-    const matches = await find(byPrefix, typed, `${typed}\u{10ffff}`, prefixes.join('&'), words.join('&'));
-    if (matches.length >= ENOUGH_WITHOUT_GUESSING || typed.length < SHORTEST_GUESSED_QUERY) return matches;
+    const words = query.split(' ').slice(0, MAX_QUERY_WORDS);
+    const prefixQuery = words.map((word) => `${word}:*`).join('&');
+    const matches = await runStatement(
+      prefixStatement,
+      query,
+      `${query}\u{10ffff}`,
+      prefixQuery,
+      words.join('&'),
+    );
+    if (!needsFuzzySearch(query, matches)) return matches;
 
-    const guesses = words.map(await speller());
-    if (guesses.flat().length === 0) return matches;
-    const anyGuess = guesses.map(
-      (options, index) => `(${[prefixes[index], ...options.map((guess) => guess.join('&'))].join('|')})`,
+    const fuzzyMatches = (await searchFuzzily(words)).filter(
+      ({ id }) => !matches.some((match) => match.id === id),
     );
-    const guessed = await find(byGuess, anyGuess.join('&'), words.join('|'));
-    return [...matches, ...guessed.filter(({ id }) => !matches.some((match) => match.id === id))].slice(
-      0,
-      MAX_RESULTS,
-    );
+    return [...matches, ...fuzzyMatches].slice(0, MAX_RESULTS);
   };
 }

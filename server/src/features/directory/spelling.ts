@@ -1,48 +1,42 @@
-const SHORTEST_CORRECTED = 2;
+const MIN_WORD_LENGTH = 2;
+const MAX_WORD_LENGTH = 30;
+// Ideographic scripts, which start above this range, have too many characters to enumerate.
+const ALPHABETIC_LETTER = /[a-z\u00c0-\u0fff]/;
 
-/** Whether one letter was added, dropped or changed, or two neighbours swapped. */
-export function isOneTypoApart(a: string, b: string): boolean {
-  if (a === b) return false;
-  let same = 0;
-  while (a[same] === b[same]) same++;
-  const restAgrees = (skipA: number, skipB: number): boolean =>
-    a.length - skipA === b.length - skipB && a.endsWith(b.slice(same + skipB));
-  const swapped = a[same] === b[same + 1] && a[same + 1] === b[same];
-  return restAgrees(1, 1) || restAgrees(1, 0) || restAgrees(0, 1) || (swapped && restAgrees(2, 2));
+/** Returns corrections for a misspelt word. Each is one known word, or two that were typed without their space. */
+export type SuggestCorrections = (word: string) => string[][];
+
+/** Every string that is one deletion, transposition, substitution or insertion away from `word`. */
+function listEdits(word: string, alphabet: readonly string[]): string[] {
+  const edits: string[] = [];
+  for (let index = 0; index <= word.length; index++) {
+    const head = word.slice(0, index);
+    const current = word.charAt(index);
+    const tail = word.slice(index + 1);
+    edits.push(head + tail, head + tail.charAt(0) + current + tail.slice(1));
+    for (const letter of alphabet) edits.push(head + letter + tail, head + letter + current + tail);
+  }
+  return edits;
 }
 
-/** What a typed word may have been meant as: each guess is a known word, or two that ran together. */
-export type Speller = (typed: string) => string[][];
+/** Every split of `word` in two, where the space was omitted or mistyped as a letter. */
+function listSplits(word: string): string[][] {
+  return [...word].flatMap((_, index) => [
+    [word.slice(0, index), word.slice(index)],
+    [word.slice(0, index), word.slice(index + 1)],
+  ]);
+}
 
-/**
- * Names share few distinct words, so comparing a typo with those is far quicker than comparing it with every
- * name, and unlike trigrams it also finds short ones.
- */
-export function spellerOf(words: readonly string[]): Speller {
-  const known = new Set(words);
-  // One typo leaves the first letter or the last as it was.
-  const shelves = new Map<string, string[]>();
-  const shelvesOf = (word: string, length: number): string[] => [
-    `${length}<${word[0]}`,
-    `${length}>${word.at(-1)}`,
-  ];
-  for (const word of words) {
-    for (const name of shelvesOf(word, word.length)) {
-      if (!shelves.get(name)?.push(word)) shelves.set(name, [word]);
-    }
-  }
+/** The cost of a lookup does not grow with the vocabulary, and unlike trigrams it also corrects short names. */
+export function createSpellChecker(words: readonly string[]): SuggestCorrections {
+  const vocabulary = new Set(words.filter((word) => word.length >= MIN_WORD_LENGTH));
+  const alphabet = [...new Set(words.join(''))].filter((letter) => ALPHABETIC_LETTER.test(letter));
+  const isKnown = (word: string): boolean => vocabulary.has(word);
 
-  return (typed) => {
-    if (typed.length < SHORTEST_CORRECTED) return [];
-    const near = [-1, 0, 1]
-      .flatMap((longer) => shelvesOf(typed, typed.length + longer))
-      .flatMap((name) => shelves.get(name)?.filter((word) => isOneTypoApart(typed, word)) ?? []);
-    const pairs = Array.from({ length: typed.length }, (_, cut) => [
-      [typed.slice(0, cut), typed.slice(cut)],
-      [typed.slice(0, cut), typed.slice(cut + 1)],
-    ])
-      .flat()
-      .filter((pair) => pair.every((word) => word.length > 1 && known.has(word)));
-    return [...[...new Set(near)].map((word) => [word]), ...pairs];
+  return (word) => {
+    if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH) return [];
+    const edits = new Set(listEdits(word, alphabet).filter(isKnown));
+    edits.delete(word);
+    return [...[...edits].map((edit) => [edit]), ...listSplits(word).filter((pair) => pair.every(isKnown))];
   };
 }

@@ -25,6 +25,18 @@ export const serviceTime: CellReader<number> = (cell) => {
   return Number(parts[1]) * 3600 + Number(parts[2]) * 60 + Number(parts[3] ?? 0);
 };
 
+/** Caches `read` by cell text, for a column that repeats few values over millions of rows. */
+export function memoizeReader<T>(read: CellReader<T>): CellReader<T> {
+  const cache = new Map<string, T>();
+  return (cell) => {
+    const cached = cache.get(cell);
+    if (cached !== undefined) return cached;
+    const value = read(cell);
+    cache.set(cell, value);
+    return value;
+  };
+}
+
 const degreesUpTo =
   (most: number): CellReader<number> =>
   (cell) => {

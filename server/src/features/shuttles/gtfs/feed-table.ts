@@ -1,3 +1,4 @@
+import { stat } from 'node:fs/promises';
 import { ImportRefused, type Problem, type Reading } from '../../../imports/reading';
 import type { Columns, RowOf } from '../../../imports/table/columns';
 import { readTableBatches } from '../../../imports/table/read-table';
@@ -5,6 +6,8 @@ import { type FeedFileName, type FeedFiles, rowLimits } from './feed-files';
 
 const PROBLEMS_LISTED_PER_FILE = 100;
 const NO_ROUTE = '';
+// Three required one-character values, each followed by a separator.
+const MIN_ROW_BYTES = 6;
 
 export interface Feed {
   reading: Reading;
@@ -22,6 +25,16 @@ interface FeedTable<C extends Columns> {
 
 export function reportIn({ reading }: Feed, name: FeedFileName, problem: Problem): void {
   reading.report({ ...problem, cause: `In ${name}: ${problem.cause}` });
+}
+
+/** An upper bound on the number of usable rows in a file, for sizing typed arrays. */
+export async function getRowCapacity(
+  { files }: Feed,
+  name: 'stop_times.txt' | 'shapes.txt',
+): Promise<number> {
+  const path = files.get(name);
+  const byteCount = path ? (await stat(path)).size : 0;
+  return Math.min(rowLimits[name], Math.ceil(byteCount / MIN_ROW_BYTES));
 }
 
 /** Reads one of a feed's files, if the feed has it. */

@@ -8,7 +8,7 @@ import { readServices } from './read-services';
 import { readShapes } from './read-shapes';
 import { readStopTimes } from './read-stop-times';
 import { readFrequencies, readTrips, type Trip } from './read-trips';
-import { faultOf, type TimedTrip, timeTrip } from './time-trip';
+import { validateStopTimes, type TimedTrip, timeTrip } from './time-trip';
 
 const neededFiles: FeedFileName[][] = [
   ['routes.txt'],
@@ -61,7 +61,7 @@ async function readFeed(feed: Feed): Promise<Gtfs> {
       if (trip.spoiled || !period) continue;
       const stopTimes = stopTimesOf(trip);
       const unused = stopTimes.length < 2;
-      const fault = unused ? 'has fewer than two stops, and is left out' : faultOf(stopTimes);
+      const fault = unused ? 'has fewer than two stops, and is left out' : validateStopTimes(stopTimes);
       if (fault) {
         trip.spoiled = true;
         reportIn(feed, 'trips.txt', {

@@ -1,10 +1,9 @@
 import type { Call, ShuttleStop } from '@campus/core/features/shuttles/contract';
 import { expected, optional, required } from '../../../imports/table/columns';
-import { count, leftoverUnlessIn, listedIn, serviceTime } from './feed-cells';
-import { rowLimits } from './feed-files';
-import { type Feed, readFeedTable } from './feed-table';
-import { packedRows } from './packed-rows';
+import { count, leftoverUnlessIn, listedIn, memoizeReader, serviceTime } from './feed-cells';
+import { type Feed, getRowCapacity, readFeedTable } from './feed-table';
 import { spoilsItsTrip, type Trip } from './read-trips';
+import { createRowIndex } from './row-index';
 
 export const BLANK = -1;
 const pickups: Call['pickup'][] = [undefined, 'none', 'phone-ahead', 'ask-driver'];
@@ -26,42 +25,47 @@ export async function readStopTimes(
   trips: ReadonlyMap<string, Trip>,
   stops: readonly ShuttleStop[],
 ): Promise<(trip: Trip) => StopTime[]> {
-  const rows = packedRows(7, rowLimits['stop_times.txt']);
+  const capacity = await getRowCapacity(feed, 'stop_times.txt');
+  const rowIndex = createRowIndex(capacity);
+  const stopIndexes = new Int32Array(capacity);
+  const arrivals = new Int32Array(capacity);
+  const departures = new Int32Array(capacity);
+  const distances = new Float32Array(capacity);
+  const pickupTypes = new Uint8ClampedArray(capacity);
+  const timepoints = new Uint8ClampedArray(capacity);
+  const readTime = memoizeReader(serviceTime);
   await readFeedTable(feed, 'stop_times.txt', {
     columns: {
       trip: required(['trip_id'], leftoverUnlessIn(feed, 'stop_times.txt', trips, 'a trip')),
       // Empty for an on-demand zone, which has no departures.
       stop: expected(['stop_id'], listedIn('stops.txt', new Map(stops.map(({ id }, index) => [id, index])))),
       sequence: required(['stop_sequence'], count),
-      arrival: optional(['arrival_time'], serviceTime),
-      departure: expected(['departure_time'], serviceTime),
-      distance: optional(['shape_dist_traveled'], (cell) => Number(cell) * 1000),
+      arrival: optional(['arrival_time'], readTime),
+      departure: expected(['departure_time'], readTime),
+      distance: optional(['shape_dist_traveled'], (cell) => Number(cell)),
       pickup: optional(['pickup_type'], count),
       timepoint: optional(['timepoint'], count),
     },
     ...spoilsItsTrip,
     each({ trip, stop, sequence, arrival, departure, distance, pickup, timepoint }) {
       if (!trip || stop === null) return;
-      const arrives = arrival ?? departure ?? BLANK;
-      rows.add(trip.line, [
-        sequence,
-        stop,
-        arrives,
-        departure ?? arrives,
-        distance ?? BLANK,
-        pickup ?? 0,
-        timepoint ?? 1,
-      ]);
+      const index = rowIndex.addRow(trip.line, sequence);
+      stopIndexes[index] = stop;
+      arrivals[index] = arrival ?? departure ?? BLANK;
+      departures[index] = departure ?? arrival ?? BLANK;
+      distances[index] = distance ?? BLANK;
+      pickupTypes[index] = pickup ?? 0;
+      timepoints[index] = timepoint ?? 1;
     },
   });
   return (trip) =>
-    rows.of(trip.line, (next) => ({
-      sequence: next(),
-      stop: stops[next()] as ShuttleStop,
-      arrival: next(),
-      departure: next(),
-      distance: next(),
-      pickup: pickups[next()],
-      exact: next() !== 0,
+    rowIndex.listRows(trip.line).map((index) => ({
+      sequence: rowIndex.getSequence(index),
+      stop: stops[stopIndexes[index] ?? 0] as ShuttleStop,
+      arrival: arrivals[index] ?? BLANK,
+      departure: departures[index] ?? BLANK,
+      distance: distances[index] ?? BLANK,
+      pickup: pickups[pickupTypes[index] ?? 0],
+      exact: timepoints[index] !== 0,
     }));
 }

@@ -52,7 +52,7 @@ export async function readTrips(
     },
     spoils: ({ route }) => route?.id,
     each(row, line) {
-      if (!trips.has(row.id)) trips.set(row.id, { ...row, line });
+      if (!trips.has(row.id)) trips.set(row.id, { line, ...row });
       else
         reportIn(feed, 'trips.txt', {
           line,

@@ -3,7 +3,9 @@ import { metresBetween } from '@campus/core/geo';
 import { BLANK, type StopTime } from './read-stop-times';
 
 const DAY_SECONDS = 86_400;
-const MOST_STOPS = 1000;
+const MAX_STOPS_PER_TRIP = 1000;
+// Exports that mix rounded and estimated times are out of order by a few minutes.
+const TOLERATED_REVERSAL_SECONDS = 1800;
 
 export interface TimedTrip {
   calls: Call[];
@@ -42,15 +44,28 @@ function departureTimes(stopTimes: readonly StopTime[]): number[] {
   return times;
 }
 
-/** Why a trip's stop times can't be used, if they can't. */
-export function faultOf(stopTimes: readonly StopTime[]): string | undefined {
-  if (stopTimes.length > MOST_STOPS) return `is over the limit of ${MOST_STOPS} stops`;
+/** Finds a drop such as 12:55 to 1:05. A drop of over half a day is midnight, which `departureTimes` unwraps. */
+function findTimeReversal(stopTimes: readonly StopTime[]): StopTime | undefined {
+  const timed = stopTimes.filter(({ departure }) => departure !== BLANK);
+  return timed.find(({ departure }, index) => {
+    const drop = (timed[index - 1]?.departure ?? 0) - departure;
+    return drop > TOLERATED_REVERSAL_SECONDS && drop <= DAY_SECONDS / 2;
+  });
+}
+
+/** Returns the reason if `stopTimes` cannot be used. */
+export function validateStopTimes(stopTimes: readonly StopTime[]): string | undefined {
+  if (stopTimes.length > MAX_STOPS_PER_TRIP) return `is over the limit of ${MAX_STOPS_PER_TRIP} stops`;
   if (stopTimes[0]?.departure === BLANK || stopTimes.at(-1)?.arrival === BLANK)
     return 'needs a time at its first and last stop';
   const repeated = stopTimes.find(
     ({ sequence }, index) => index > 0 && sequence === stopTimes[index - 1]?.sequence,
   );
-  return repeated && `has stop_sequence ${repeated.sequence} twice`;
+  if (repeated) return `has stop_sequence ${repeated.sequence} twice`;
+  const reversal = findTimeReversal(stopTimes);
+  return (
+    reversal && `goes back in time at stop_sequence ${reversal.sequence}. Use 24-hour times, such as 13:05:00`
+  );
 }
 
 export function timeTrip(stopTimes: readonly StopTime[]): TimedTrip {

@@ -1,0 +1,43 @@
+import { csvOptions, readCsvBatches } from '@campus/server/imports/table/csv-batches';
+import { parse } from 'csv-parse/sync';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { withFile } from '../../dev/import-text';
+
+const STREAM_CHUNK_BYTES = 64 * 1024;
+
+const readRows = (text: string) =>
+  withFile('table.csv', text, async (file) => {
+    const rows = [];
+    for await (const batch of readCsvBatches(file, ',')) rows.push(...batch);
+    return rows;
+  });
+
+const trimCells = (cells: string[]) => cells.map((cell) => cell.trim());
+
+test('text without quotes splits into the same rows as csv-parse gives', async () => {
+  const unquotedText = fc.string({ unit: fc.constantFrom('a', 'é', ' ', ',', '\r', '\n'), size: 'medium' });
+  await fc.assert(
+    fc.asyncProperty(unquotedText, async (text) => {
+      const rows = await readRows(text);
+      expect(rows.map(({ cells }) => trimCells(cells))).toEqual(parse(text, csvOptions).map(trimCells));
+    }),
+  );
+});
+
+test('a CRLF across a chunk boundary is one line break', async () => {
+  const rows = await readRows(`${'a'.repeat(STREAM_CHUNK_BYTES - 1)}\r\nb`);
+  expect(rows[1]).toEqual({ line: 2, cells: ['b'] });
+});
+
+test.for(['', '"'])('no row is lost between batches, with %j around values', async (quote) => {
+  const lineNumbers = Array.from({ length: 200 }, (_, index) => index + 1);
+  const rows = await readRows(lineNumbers.map((line) => `${quote}${line}${quote}`).join('\n'));
+  expect(rows).toEqual(lineNumbers.map((line) => ({ line, cells: [String(line)] })));
+});
+
+test('an unquoted row over 1 MB is refused', async () => {
+  await expect(readRows(`name\n${'a'.repeat(2 * 1024 * 1024)}`)).rejects.toThrow(
+    'line 2: the row is over the limit of 1 MB',
+  );
+});

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Action } from './button';
 import type { ChoiceProps } from './choice';
 import { Icon, type IconShape } from './icon';
-import { Inline } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { radius, space, TOUCH_TARGET, useColors, useIsWide } from './theme';
@@ -46,12 +45,7 @@ interface ChipRowProps {
 
 export function ChipRow({ wrap, children }: ChipRowProps): ReactNode {
   // A mouse can't swipe, and a wide screen has the room.
-  if (useIsWide() || wrap)
-    return (
-      <Inline wrap style={styles.wrapped}>
-        {children}
-      </Inline>
-    );
+  if (useIsWide() || wrap) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -107,7 +101,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.round,
   },
-  wrapped: { rowGap: 0 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   scroller: { flexGrow: 0, marginHorizontal: -space.lg },
   row: { gap: space.sm, paddingHorizontal: space.lg },
 });

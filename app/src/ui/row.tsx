@@ -6,8 +6,10 @@ import type { Tone } from './colors';
 import { Divider } from './divider';
 import { Icon, IconDisc, type IconShape } from './icon';
 import { Tappable, type TappableProps } from './tappable';
-import { Text } from './text';
+import { scaleWithText, Text } from './text';
 import { space } from './theme';
+
+const MIN_TITLE_WIDTH = 108;
 
 export interface RowProps {
   title: string;
@@ -56,7 +58,7 @@ function RowContent({
       {icon ? <IconDisc icon={icon} tone={tone} /> : leading}
       <View style={styles.middle}>
         {leadingText}
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: scaleWithText(MIN_TITLE_WIDTH) }]}>
           <Text kind="strong" tone={tone} lines={lines}>
             {title}
           </Text>
@@ -119,5 +121,5 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', alignItems: 'flex-start', gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 2 },
 });

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { ChoiceProps } from './choice';
 import { Tappable } from './tappable';
 import { Text } from './text';
-import { radius, space, TOUCH_TARGET, useColors } from './theme';
+import { radius, space, TOUCH_TARGET, useTheme } from './theme';
 
 export function Segments<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactNode {
-  const colors = useColors();
+  const { colors, dark } = useTheme();
+  const selectedColor = dark ? colors.page : colors.card;
   return (
     <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor: colors.fill }]}>
       {options.map((option) => {
@@ -17,7 +18,11 @@ export function Segments<T>({ label, options, value, onChange }: ChoiceProps<T>)
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { borderColor: colors.fill }, chosen && { backgroundColor: colors.card }]}
+            style={[
+              styles.segment,
+              { borderColor: colors.fill },
+              chosen && { backgroundColor: selectedColor },
+            ]}
           >
             <Text kind="detail" tone={chosen ? 'brand' : 'muted'} bold={chosen} centered>
               {option.label}

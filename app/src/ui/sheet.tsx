@@ -14,6 +14,7 @@ import { IconButton } from './icon-button';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
 import { radius, space, useColors, useIsWide, useTheme } from './theme';
+import { ModalToasts } from './toast';
 
 interface SheetProps {
   title: string;
@@ -91,6 +92,7 @@ export function Sheet({ open, ...sheet }: SheetProps & { open: boolean }): React
       >
         <SheetSurface {...sheet} style={wide ? styles.floating : { paddingBottom: insets.bottom }} />
       </KeyboardAvoidingView>
+      <ModalToasts />
     </Modal>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -19,16 +19,23 @@ interface Message {
   action?: Action;
 }
 
-const show =
-  (tone: Message['tone']) =>
-  (text: string, action?: Action): void =>
-    Toast.show({
-      type: 'message',
-      props: { tone, text, action },
-      visibilityTime: action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
-    });
+let visibleMessage: Message | undefined;
 
-export const toast = { success: show('success'), error: show('danger'), info: show('brand') };
+function showMessage(message: Message): void {
+  visibleMessage = message;
+  Toast.show({
+    type: 'message',
+    props: message,
+    visibilityTime: message.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
+    onHide: () => (visibleMessage = undefined),
+  });
+}
+
+export const toast = {
+  success: (text: string, action?: Action): void => showMessage({ tone: 'success', text, action }),
+  error: (text: string, action?: Action): void => showMessage({ tone: 'danger', text, action }),
+  info: (text: string, action?: Action): void => showMessage({ tone: 'brand', text, action }),
+};
 
 function ToastMessage({ tone, text, action }: Message): ReactNode {
   const colors = useColors();
@@ -70,6 +77,12 @@ export function Toasts(): ReactNode {
       topOffset={useSafeAreaInsets().top + TOUCH_TARGET + space.md}
     />
   );
+}
+
+/** A modal covers the root's toasts, so it renders its own. A toast still visible moves to the root on close. */
+export function ModalToasts(): ReactNode {
+  useEffect(() => () => visibleMessage && showMessage(visibleMessage), []);
+  return <Toasts />;
 }
 
 const styles = StyleSheet.create({

@@ -2,18 +2,19 @@ import type { ReactNode } from 'react';
 import { CrashBoundary, type HomeCard } from '../../shell';
 import { Card, Inline, Stack } from '../../ui';
 
-/** Fills each column in turn, so that the reading order is the same for any `columnCount`. */
+/** Distributes the cards round-robin, so that the first ones are at the top for any `columnCount`. */
 export function CardColumns({ cards, columnCount }: { cards: HomeCard[]; columnCount: number }): ReactNode {
-  const columnLength = Math.ceil(cards.length / columnCount);
   return (
     <Inline gap="md" align="start">
-      {Array.from({ length: columnCount }, (_, index) => (
-        <Stack key={index} grow>
-          {cards.slice(index * columnLength, (index + 1) * columnLength).map((card) => (
-            <CrashBoundary key={card.id} name={`${card.id}-card`} Frame={Card}>
-              <card.Card />
-            </CrashBoundary>
-          ))}
+      {Array.from({ length: columnCount }, (_, columnIndex) => (
+        <Stack key={columnIndex} grow>
+          {cards
+            .filter((_card, index) => index % columnCount === columnIndex)
+            .map((card) => (
+              <CrashBoundary key={card.id} name={`${card.id}-card`} Frame={Card}>
+                <card.Card />
+              </CrashBoundary>
+            ))}
         </Stack>
       ))}
     </Inline>

@@ -1,4 +1,5 @@
 import { dateAt } from '@campus/core/campus-time';
+import Clock from 'lucide-react-native/icons/clock';
 import Search from 'lucide-react-native/icons/search';
 import Siren from 'lucide-react-native/icons/siren';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -6,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useCampus, useNow, useZoneNote } from '../../data';
 import { useIsFirstLaunch, usePersona } from '../../session';
 import { useGo } from '../../shell';
-import { Button, EmptyState, IconButton, Screen, Text, useIsWide } from '../../ui';
+import { Banner, Button, EmptyState, IconButton, Screen, useIsWide } from '../../ui';
 import { WelcomeScreen } from '../welcome/welcome-screen';
 import { CampusSkyline } from './campus-skyline';
 import { CardColumns } from './card-columns';
@@ -41,11 +42,7 @@ function Dashboard(): ReactNode {
       wide={wide}
       refreshable
     >
-      {zoneNote && (
-        <Text kind="detail" tone="muted">
-          {zoneNote}
-        </Text>
-      )}
+      {zoneNote && <Banner tone="muted" icon={Clock} message={zoneNote} />}
       <CardColumns cards={shownCards} columnCount={wide ? 2 : 1} />
       {shownCards.length === 0 && <EmptyState icon={SlidersHorizontal} message="You've hidden every card" />}
       <Button kind="plain" label="Edit Home" icon={SlidersHorizontal} onPress={() => go('EditHome')} />

@@ -1,8 +1,9 @@
+import { getConfig } from '@campus/core/features/config/contract';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
-import { useOnline, useVerdict } from '../../data';
+import { useOnline, usePublic, useVerdict } from '../../data';
 import { useFeatures } from '../../shell';
 import { Banner, EmptyState, Screen, SearchField, Skeleton, Status } from '../../ui';
 import { MIN_QUERY_LENGTH, type OnCount, ProviderResults } from './provider-results';
@@ -30,13 +31,15 @@ export function SearchScreen(): ReactNode {
     (title, count) => setCounts((previous) => ({ ...previous, [title]: count })),
     [],
   );
+  const online = useOnline();
+  const serverUnreachable = !!usePublic(getConfig, {}).error;
   const hasQuery = query.length >= MIN_QUERY_LENGTH;
   const hitCount = sumHitCounts(providers.map(({ title }) => counts[title]));
 
   return (
     <Screen>
       <SearchField label="Search campus" value={input} onChange={setInput} autoFocus />
-      {!useOnline() && (
+      {(!online || serverUnreachable) && (
         <Banner tone="muted" icon={WifiOff} message="You're offline, so people are left out." />
       )}
       {/* Always mounted: screen readers announce only changes to an existing live region. */}

@@ -10,8 +10,8 @@ const defaultCardIds: Record<Persona, readonly string[]> = {
   student: [
     'waitlist-offer',
     'classes',
-    'check-in',
     'shuttles',
+    'check-in',
     'courses',
     'billing',
     'points',
@@ -20,7 +20,7 @@ const defaultCardIds: Record<Persona, readonly string[]> = {
     'news',
   ],
   staff: ['classes', 'courses', 'shuttles', 'billing', 'announcements', 'news', 'events'],
-  guest: ['news', 'events', 'shuttles', 'athletics', 'sign-in'],
+  guest: ['news', 'events', 'shuttles', 'sign-in', 'athletics'],
   alumni: ['news', 'events', 'athletics', 'resources'],
 };
 

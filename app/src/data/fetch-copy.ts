@@ -14,16 +14,14 @@ export interface Copy<T = unknown> {
   readBy?: string;
 }
 
-/** A phone's HTTP cache drops large replies when it likes, so public copies are revalidated here. */
+/** Revalidates `cached` by its ETag. The HTTP cache can't: it evicts large replies and never holds personal ones. */
 export async function fetchCopy<E extends Endpoint>(
   { device, session }: { device: Device; session: Session },
   endpoint: E,
   input: Input<E>,
   cached: Copy<Output<E>> | undefined,
 ): Promise<Copy<Output<E>>> {
-  if (endpoint.access !== 'public')
-    return { value: await session.call(endpoint, input), fetchedAt: device.now() };
-
+  const userId = session.state().profile?.id;
   const cachedEtag = cached?.readBy === device.appVersion ? cached.etag : undefined;
   let response: Response | undefined;
   try {
@@ -34,7 +32,8 @@ export async function fetchCopy<E extends Endpoint>(
     const etag = response?.headers.get('etag') ?? undefined;
     return { value, etag, readBy: device.appVersion, fetchedAt: device.now() };
   } catch (error) {
-    if (cached && response?.status === NOT_MODIFIED) return { ...cached, fetchedAt: device.now() };
-    throw error;
+    const belongsToPreviousUser = endpoint.access !== 'public' && session.state().profile?.id !== userId;
+    if (!cached || response?.status !== NOT_MODIFIED || belongsToPreviousUser) throw error;
+    return { ...cached, fetchedAt: device.now() };
   }
 }

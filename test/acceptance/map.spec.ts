@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { sampleBuilding } from '../../dev/sample-campus/buildings/list';
 import { seedShuttles } from '../../dev/sample-campus/shuttles/seed';
 import { seedMapBuildings } from '../scenarios/buildings';
 import {
@@ -66,6 +67,20 @@ test('the open now filter keeps only buildings that are open, including past mid
   await expect(card(page, 'Prescott Student Union')).toContainText(/Closes soon · 3:00\sAM/);
 });
 
+test('"My location" moves the map to the device', async ({ page, campus, context }) => {
+  await seedMapBuildings(campus);
+  const { lat, lng } = sampleBuilding('UNION');
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: lat, longitude: lng });
+  await openAsGuest(page, '/map');
+  await expect(button(page, 'Hartwell Library')).toBeInViewport();
+
+  await button(page, 'My location').click();
+
+  await expect(button(page, 'Hartwell Library')).not.toBeInViewport();
+  await expect(button(page, 'Prescott Student Union')).toBeInViewport();
+});
+
 test('"My location" explains a denied permission', async ({ page }) => {
   await openAsGuest(page, '/map');
   await button(page, 'My location').click();
@@ -84,6 +99,14 @@ test('a shuttle stop on the map shows its next departures', async ({ page, campu
 test('without WebGL, the Map tab shows the building list', async ({ page, campus }) => {
   await seedMapBuildings(campus);
   await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+  await openAsGuest(page, '/map');
+  await expect(page.getByText("The map couldn't load")).toBeVisible();
+  await expect(button(page, /^Hartwell Library LIB/)).toBeVisible();
+});
+
+test('if the base map fails to download, the Map tab shows the building list', async ({ page, campus }) => {
+  await seedMapBuildings(campus);
+  await page.route(`${campus.url}/map`, (route) => route.abort());
   await openAsGuest(page, '/map');
   await expect(page.getByText("The map couldn't load")).toBeVisible();
   await expect(button(page, /^Hartwell Library LIB/)).toBeVisible();

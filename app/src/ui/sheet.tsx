@@ -23,34 +23,45 @@ interface SheetProps {
   children: ReactNode;
 }
 
+interface SheetSurfaceProps extends SheetProps {
+  style: StyleProp<ViewStyle>;
+  /** For a short panel, in which a fixed header with large text would leave no room for the body. */
+  scrollsHeader?: boolean;
+}
+
 function SheetSurface({
   title,
   subtitle,
   onClose,
   children,
   style,
-}: SheetProps & { style: StyleProp<ViewStyle> }): ReactNode {
+  scrollsHeader,
+}: SheetSurfaceProps): ReactNode {
   const colors = useColors();
+  const header = (
+    <Inline style={styles.header}>
+      <Stack gap="none" grow>
+        <Text kind="section" heading={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text kind="detail" tone="muted">
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      <IconButton label="Close" icon={X} tone="muted" onPress={onClose} />
+    </Inline>
+  );
   return (
     <View
       onAccessibilityEscape={onClose}
       style={[styles.surface, { backgroundColor: colors.card, borderColor: colors.line }, style]}
     >
-      <Inline style={styles.header}>
-        <Stack gap="none" grow>
-          <Text kind="section" heading={2}>
-            {title}
-          </Text>
-          {!!subtitle && (
-            <Text kind="detail" tone="muted">
-              {subtitle}
-            </Text>
-          )}
-        </Stack>
-        <IconButton label="Close" icon={X} tone="muted" onPress={onClose} />
-      </Inline>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-        {children}
+      {!scrollsHeader && header}
+      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+        {scrollsHeader && header}
+        <View style={styles.body}>{children}</View>
       </ScrollView>
     </View>
   );
@@ -60,7 +71,7 @@ function SheetSurface({
 export function SheetPanel(props: SheetProps): ReactNode {
   return (
     <View role="region" aria-label={props.title} style={styles.panel}>
-      <SheetSurface {...props} style={useIsWide() && styles.floating} />
+      <SheetSurface {...props} scrollsHeader style={useIsWide() && styles.floating} />
     </View>
   );
 }

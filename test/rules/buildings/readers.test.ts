@@ -49,6 +49,13 @@ describe('a table', () => {
     ]);
   });
 
+  test('has closures with month names', async () => {
+    const { records } = await readCell('Closures', 'Dec 24, 2027 - 2 January 2028: Winter break');
+    expect(records).toMatchObject([
+      { closures: [{ from: '2027-12-24', to: '2028-01-02', reason: 'Winter break' }] },
+    ]);
+  });
+
   test('reports a position of 0, 0', async () => {
     const { problems } = await readCsv('Name,Lat,Lng', 'Hale Hall,0,0');
     expect(problems).toMatchObject([{ line: 2, cause: expect.stringContaining('0, 0') }]);

@@ -1,6 +1,6 @@
 import { type BaseMap, emptyBaseMap } from '@campus/core/features/map/contract';
 import { formatDistance } from '@campus/core/features/map/format-distance';
-import { routeInstructions } from '@campus/core/features/map/route-instructions';
+import { createInstructions } from '@campus/core/features/map/route-instructions';
 import { estimateWalk, findRoute } from '@campus/core/features/map/walking-route';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -114,16 +114,16 @@ describe('estimateWalk without a route', () => {
   });
 });
 
-describe('routeInstructions', () => {
+describe('createInstructions', () => {
   test('names the street and the building at a turn', () => {
     const map = createMap(createWay('0,0 400,0'), createWay('400,0 400,300', { name: 'Elm Walk' }));
     const landmarks = [{ name: 'Hale Hall', ...toPosition([420, 0]) }];
-    const texts = routeInstructions(getRoute(map, [0, 0], [400, 300]), landmarks).map(({ text }) => text);
+    const texts = createInstructions(getRoute(map, [0, 0], [400, 300]), landmarks).map(({ text }) => text);
     expect(texts).toEqual(['Head east', 'Turn left at Hale Hall onto Elm Walk']);
   });
 
   test('mentions steps', () => {
-    const texts = routeInstructions(getRoute(hill, [0, 0], [500, 0]), []).map(({ text }) => text);
+    const texts = createInstructions(getRoute(hill, [0, 0], [500, 0]), []).map(({ text }) => text);
     expect(texts).toEqual(['Head east', 'Continue and take the steps', 'Continue straight']);
   });
 });

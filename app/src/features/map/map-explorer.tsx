@@ -23,13 +23,24 @@ import { CampusMap } from './view/campus-map';
 const NO_BUILDINGS: Building[] = [];
 const NO_SELECTION = { building: undefined, route: undefined, stop: undefined };
 
+/** Clears the query when a link changes `selectionId`, because search results would cover the sheet. */
+function useSearchQuery(selectionId: string | undefined): [string, (query: string) => void] {
+  const [query, setQuery] = useState('');
+  const [previousSelectionId, setPreviousSelectionId] = useState(selectionId);
+  if (selectionId !== previousSelectionId) {
+    setPreviousSelectionId(selectionId);
+    setQuery('');
+  }
+  return [query, setQuery];
+}
+
 /** The Map tab. The selection is stored in the screen's params, so other screens can link to it. */
 export function MapExplorer({ onFail, ...params }: Screens['Map'] & { onFail: () => void }): ReactNode {
   const setParams = useSetParams<'Map'>();
   const selected = useBuilding(params.building);
   const shuttle = useRouteOverlay(params.route, params.stop);
   const { filter, buildings, applyFilter } = useFilteredBuildings();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useSearchQuery(params.building ?? params.route);
   const [myPosition, setMyPosition] = useState<Position>();
   const selectionFocus = useMemo(() => (selected ? [selected] : shuttle.focus), [selected, shuttle.focus]);
   const [focus, setFocus] = useMapFocus(selectionFocus);

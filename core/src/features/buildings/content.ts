@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { clockTime, isoDate, latitude, longitude, requiredText, text } from '../../api/schemas';
 import { contentType } from '../../content/content-type';
-import { pictureUrl } from '../../content/picture-url';
+import { pictureUrl, requireAltText } from '../../content/picture-url';
 import { buildingKinds } from './contract';
 import { formatClosures, formatWeeklyHours } from './format-hours';
 
@@ -43,6 +43,7 @@ const fields = z
       path: ['lat'],
       error: '0, 0 is in the ocean. Give the real position',
     }),
+    requireAltText('photoUrl', 'photoAlt'),
   );
 export type BuildingFields = z.infer<typeof fields>;
 

@@ -72,7 +72,7 @@ function splitIntoLegs(stretches: Stretch[]): Leg[] {
 }
 
 /** The route in words. Most campus paths have no name, so turns are told by the buildings beside them. */
-export function routeInstructions(route: WalkingRoute, landmarks: readonly Landmark[]): Instruction[] {
+export function createInstructions(route: WalkingRoute, landmarks: readonly Landmark[]): Instruction[] {
   const stretches = route.stretches.filter(({ way, metres }) => way && metres > 0);
   return splitIntoLegs(stretches).map((leg, index) => {
     const { start, stretch, metres } = leg;
@@ -105,6 +105,6 @@ export function routeInstructions(route: WalkingRoute, landmarks: readonly Landm
 
 /** Returns the `candidates` that the route's instructions mention, for the map to label. */
 export function findLandmarks<T extends Landmark>(route: WalkingRoute, candidates: readonly T[]): T[] {
-  const mentioned = new Set(routeInstructions(route, candidates).map(({ landmark }) => landmark));
+  const mentioned = new Set(createInstructions(route, candidates).map(({ landmark }) => landmark));
   return candidates.filter((candidate) => mentioned.has(candidate));
 }

@@ -36,10 +36,13 @@ const weeklyHours: CellReader<OpeningPeriod[]> = (cell) => {
   return periods;
 };
 
+/** "Dec 24, 2030", "24 December 2030", or any date without spaces. */
+const DATE_PATTERN = String.raw`(?:[a-z]{3,}\.? \d{1,2}|\d{1,2} [a-z]{3,}\.?),? \d{4}|[^\s:]+`;
+const CLOSURE = new RegExp(`^(${DATE_PATTERN})(?: (?:to|[-–]) (${DATE_PATTERN}))?:? ?(.*)$`, 'i');
+
 const closures: CellReader<Closure[]> = (cell, order) =>
   list(cell).map((item) => {
-    const [, from = item, to = from, reason = ''] =
-      /^([^\s:]+)(?: (?:to|[-–]) ([^\s:]+))?:? ?(.*)$/.exec(item) ?? [];
+    const [, from = item, to = from, reason = ''] = CLOSURE.exec(item) ?? [];
     return { from: date(from, order), to: date(to, order), reason };
   });
 

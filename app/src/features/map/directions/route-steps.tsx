@@ -1,5 +1,5 @@
 import { formatDistance } from '@campus/core/features/map/format-distance';
-import { type Move, routeInstructions } from '@campus/core/features/map/route-instructions';
+import { type Move, createInstructions } from '@campus/core/features/map/route-instructions';
 import type { WalkingRoute } from '@campus/core/features/map/walking-route';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
@@ -30,7 +30,7 @@ export function RouteSteps({
 }): ReactNode {
   const { locale } = useCampus().campus;
   const buildings = useBuildings().data?.items;
-  const instructions = useMemo(() => routeInstructions(route, buildings ?? []), [route, buildings]);
+  const instructions = useMemo(() => createInstructions(route, buildings ?? []), [route, buildings]);
   return (
     <Card>
       {instructions.map(({ move, text, metres }, index) => (

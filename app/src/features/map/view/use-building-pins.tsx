@@ -50,6 +50,8 @@ export function useBuildingPins(options: BuildingPinOptions): MapPin[] {
     ),
     ...visible.buildings
       .filter(({ id }) => id !== selected?.id)
+      // Earlier pins win labels, so libraries and dining halls are labelled before offices.
+      .sort((a, b) => b.kinds.length - a.kinds.length)
       .map((building) => createBuildingPin(building, false, onSelectBuilding)),
     ...(selected ? [createBuildingPin(selected, true, onSelectBuilding)] : []),
   ];

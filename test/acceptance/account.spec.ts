@@ -8,14 +8,17 @@ import {
   tabTo,
 } from '../support/app';
 import { expect, test } from '../support/browser-test';
+import { chooseAccount } from '../support/sign-in';
 
 for (const signOn of ['oidc', 'saml'] as const) {
   test.describe(`with a real ${signOn} provider`, () => {
     test.use({ campusOptions: { signOn } });
 
-    test('a student employee signs in and holds both roles', async ({ page }) => {
+    test('a link to the Account screen leads through sign-in and back', async ({ page }) => {
       const callback = page.waitForResponse(new RegExp(`/auth/${signOn}/callback`));
-      await openSignedIn(page, 'studentEmployee', '/account');
+      await page.goto('/app/account');
+      await button(page, 'Sign in').click();
+      await chooseAccount(page, 'studentEmployee');
 
       expect((await callback).status()).toBe(303);
       await expect(page.getByText('Student · Faculty/Staff')).toBeVisible();

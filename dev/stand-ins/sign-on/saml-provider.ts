@@ -50,8 +50,9 @@ export interface SamlAnswer {
   serviceMetadata: string;
   attributes: Attributes;
   /** The default is Shibboleth's way: a signed response around an encrypted assertion. */
-  signs?: 'response' | 'assertion';
+  signs?: 'response' | 'assertion' | 'both';
   encrypts?: boolean;
+  cipher?: 'AES_128_GCM' | 'AES_256';
   /** Values for samlify's template, in place of the right ones. */
   tags?: Record<string, string | undefined>;
 }
@@ -63,25 +64,36 @@ export interface SamlProvider {
 }
 
 export function createSamlProvider(url: string, { privateKey, certificate }: KeyPair): SamlProvider {
-  const provider = (isAssertionEncrypted: boolean): samlify.IdentityProviderInstance =>
+  const buildProvider = (encryption: object = {}): samlify.IdentityProviderInstance =>
     IdentityProvider({
       entityID: url,
       privateKey,
       signingCert: certificate,
-      isAssertionEncrypted,
+      ...encryption,
       singleSignOnService: [{ Binding: binding.redirect, Location: `${url}/accounts` }],
       singleLogoutService: [{ Binding: binding.redirect, Location: `${url}/accounts` }],
     });
 
   return {
-    metadata: provider(true).getMetadata(),
-    async answer({ request, serviceMetadata, attributes, signs = 'response', encrypts = true, tags }) {
+    metadata: buildProvider().getMetadata(),
+    async answer({
+      request,
+      serviceMetadata,
+      attributes,
+      signs = 'response',
+      encrypts = true,
+      cipher = 'AES_128_GCM',
+      tags,
+    }) {
       // samlify signs what the service's metadata asks for, where real providers follow their own settings.
       const metadata = serviceMetadata
         .replace(/ (AuthnRequestsSigned|WantAssertionsSigned)="\w+"/g, '')
-        .replace('<SPSSODescriptor', `$& WantAssertionsSigned="${signs === 'assertion'}"`);
-      const service = ServiceProvider({ metadata });
-      const idp = provider(encrypts);
+        .replace('<SPSSODescriptor', `$& WantAssertionsSigned="${signs !== 'response'}"`);
+      const service = ServiceProvider({ metadata, wantMessageSigned: signs !== 'assertion' });
+      const idp = buildProvider({
+        isAssertionEncrypted: encrypts,
+        dataEncryptionAlgorithm: Constants.algorithms.encryption.data[cipher],
+      });
       const { extract } = await idp.parseLoginRequest(service, 'redirect', { query: request });
       const recipient = String(service.entityMeta.getAssertionConsumerService('post'));
       const [id, now, soon] = [

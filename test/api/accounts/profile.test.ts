@@ -1,4 +1,6 @@
 import { getProfile, updateProfile } from '@campus/core/features/accounts/contract';
+import { getBilling } from '@campus/core/features/billing/contract';
+import { getMyPoints } from '@campus/core/features/check-in/contract';
 import { expect } from 'vitest';
 import { test } from '../../support/api-test';
 
@@ -15,4 +17,11 @@ test('the picked persona is registered, outlasts the next sign-in, and grants no
     pushEnabled: false,
     roles: ['staff'],
   });
+});
+
+test('a student employee keeps billing and points under the staff persona', async ({ campus }) => {
+  const studentEmployee = await campus.signIn('studentEmployee');
+  await studentEmployee(updateProfile, { persona: 'staff' });
+  expect(await studentEmployee(getBilling, {})).toEqual({ account: null });
+  expect(await studentEmployee(getMyPoints, {})).toMatchObject({ total: 0 });
 });

@@ -1,62 +1,31 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { inflateRawSync } from 'node:zlib';
 import { HOUR, isoInstant } from '@campus/core/campus-time';
 import { redeemSignInCode } from '@campus/core/features/accounts/sign-in-contract';
 import { getSamlMetadata } from '@campus/core/features/accounts/sign-on-contract';
-import { identityFromSettings } from '@campus/server/services/identity';
-import { parseSamlMetadata } from '@campus/server/services/sign-on/saml-metadata';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { sampleAccounts } from '../../../dev/sample-campus/accounts';
 import {
   createSamlProvider,
-  makeKeyPair,
   type SamlAnswer,
   shibbolethAttributes,
 } from '../../../dev/stand-ins/sign-on/saml-provider';
-import { startCampus, type TestCampus } from '../../support/campus';
+import { startCampus } from '../../support/campus';
 import { newSignIn, queryOf } from '../../support/sign-on-visit';
+import { provider, PROVIDER_URL, PUBLIC_URL, serviceKeys, setUpSamlFiles } from './saml-setup';
 
-// Nothing is requested from these addresses: the tests inject each message directly.
-const PUBLIC_URL = 'https://app.wrenfield.example';
-const PROVIDER_URL = 'https://idp.wrenfield.example';
-const [providerKeys, serviceKeys] = await Promise.all([makeKeyPair(), makeKeyPair()]);
-const provider = createSamlProvider(PROVIDER_URL, providerKeys);
-let campusDirectory: string;
-let firstInstance: TestCampus;
-let secondInstance: TestCampus;
+const createIdentityProvider = await setUpSamlFiles();
 
-const createIdentityProvider = (environment: object = {}) =>
-  identityFromSettings(
-    { PUBLIC_URL, CAMPUS_DIR: campusDirectory },
-    {
-      SAML_METADATA: 'idp.xml',
-      SAML_KEY_FILE: 'saml.pem',
-      SIGN_ON_DOMAINS: 'wrenfield.example',
-      SIGN_ON_ID_CLAIM: 'eduPersonUniqueId, employeeid',
-      ...environment,
-    },
-  );
-
-beforeAll(async () => {
-  campusDirectory = await mkdtemp(join(tmpdir(), 'saml-'));
-  // Entra ID's metadata file starts with a byte-order mark.
-  await writeFile(join(campusDirectory, 'idp.xml'), `\uFEFF<?xml version="1.0"?>\r\n${provider.metadata}`);
-  await writeFile(join(campusDirectory, 'saml.pem'), `${serviceKeys.privateKey}\n${serviceKeys.certificate}`);
-  firstInstance = await startCampus({
-    env: { PUBLIC_URL },
+async function startInstance(env: Record<string, string> = {}) {
+  const instance = await startCampus({
+    env: { PUBLIC_URL, ...env },
     services: { identity: await createIdentityProvider() },
   });
-  const { DATABASE_URL } = firstInstance.context.settings;
-  secondInstance = await startCampus({
-    env: { PUBLIC_URL, DATABASE_URL },
-    services: { identity: await createIdentityProvider() },
-  });
-});
-afterAll(() =>
-  Promise.all([firstInstance.close(), secondInstance.close(), rm(campusDirectory, { recursive: true })]),
-);
+  afterAll(() => instance.close());
+  return instance;
+}
+
+const firstInstance = await startInstance();
+const secondInstance = await startInstance({ DATABASE_URL: firstInstance.context.settings.DATABASE_URL });
 
 /** Starts on one instance. `postResponse` posts to the other, and returns the profile or the error code. */
 async function beginSignIn(answer: Partial<SamlAnswer> = {}, signer = provider) {
@@ -101,7 +70,12 @@ test.each([false, true])(
       'http://schemas.microsoft.com/ws/2008/06/identity/claims/role': ['Student', 'Staff'],
       employeeid: '00123',
     };
-    const { postResponse } = await beginSignIn({ signs: 'assertion', encrypts, attributes });
+    const { postResponse } = await beginSignIn({
+      signs: 'assertion',
+      encrypts,
+      cipher: 'AES_256',
+      attributes,
+    });
     expect(await postResponse()).toMatchObject({
       displayName: 'Zoë <b>O’Neil</b>',
       universityId: '00123',
@@ -109,6 +83,30 @@ test.each([false, true])(
     });
   },
 );
+
+test('accepts a response in which the envelope and the assertion are both signed', async () => {
+  const { xml, postResponse } = await beginSignIn({ signs: 'both', encrypts: false });
+  expect(xml.match(/<ds:SignatureValue>/g)).toHaveLength(2);
+  expect(await postResponse()).toMatchObject({ universityId: 'W1000001' });
+});
+
+describe.each([false, true])('the limit on XML tags (encrypted: %s)', (encrypts) => {
+  async function signInWithGroups(groupCount: number) {
+    const attributes = {
+      ...shibbolethAttributes(sampleAccounts.student),
+      groups: Array(groupCount).fill('a'),
+    };
+    return (await beginSignIn({ signs: 'assertion', encrypts, attributes })).postResponse();
+  }
+
+  test('allows 150 groups', async () => {
+    expect(await signInWithGroups(150)).toMatchObject({ universityId: 'W1000001' });
+  });
+
+  test('refuses 750 groups', async () => {
+    expect(await signInWithGroups(750)).toBe('failed');
+  });
+});
 
 async function signInWithNameId(format: string) {
   const tags = { NameIDFormat: `urn:oasis:names:tc:SAML:2.0:nameid-format:${format}`, NameID: 'lee' };
@@ -195,28 +193,4 @@ test('prompt=login sets ForceAuthn in the request', async () => {
   const reply = await firstInstance.http.inject(newSignIn(`${PUBLIC_URL}/app/`, 'login').path);
   const { SAMLRequest = '' } = queryOf(reply.headers.location);
   expect(inflateRawSync(Buffer.from(SAMLRequest, 'base64')).toString()).toContain('ForceAuthn="true"');
-});
-
-test('the configuration check names the metadata URL to register', async () => {
-  expect(await (await createIdentityProvider())!.check()).toContain(`${PUBLIC_URL}/auth/saml/metadata`);
-});
-
-test('the configuration check reports a missing metadata file', async () => {
-  const identity = await createIdentityProvider({ SAML_METADATA: 'missing.xml' });
-  await expect(identity!.check()).rejects.toThrow(/which SAML_METADATA names/);
-});
-
-test.each([
-  [{ SAML_METADATA: 'http://idp.example/' }, /must be a file or an https:/],
-  [{ SAML_KEY_FILE: 'idp.xml' }, /SAML_KEY_FILE must hold/],
-  [{ OIDC_ISSUER: PROVIDER_URL }, /Keep one kind/],
-])('the setting %j is reported as %s', async (environment, message) => {
-  await expect(createIdentityProvider(environment)).rejects.toThrow(message);
-});
-
-test.each([
-  ['a whole federation', `<all>${provider.metadata.repeat(2)}</all>`],
-  ['no identity provider', '<html/>'],
-])('metadata that describes %s is refused', (message, xml) => {
-  expect(() => parseSamlMetadata(xml)).toThrow(message);
 });

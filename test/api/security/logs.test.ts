@@ -73,3 +73,10 @@ test('text from sign-on cannot forge a log line', async ({ campus }) => {
     .map((line) => JSON.parse(line));
   expect(entries.flatMap(({ msg }) => msg ?? [])).toEqual(['a sign-in failed']);
 });
+
+test('a sign-in without a known role logs the setting to check', async ({ campus }) => {
+  const lines = captureLogLines(campus);
+  const account = { name: 'Lee', universityId: 'W9', affiliations: 'undergraduate' };
+  await visitSignOn(campus.url + newSignIn(`${campus.url}/app/`).path, account);
+  expect(lines.join('')).toContain('check SIGN_ON_ROLES_CLAIM');
+});

@@ -1,5 +1,5 @@
 import { pathOf } from '@campus/core/api/client';
-import { MINUTE } from '@campus/core/campus-time';
+import { DAY, MINUTE } from '@campus/core/campus-time';
 import { deleteAccount, downloadMyData, requestMyData } from '@campus/core/features/accounts/contract';
 import { endSession } from '@campus/core/features/accounts/sign-in-contract';
 import { sql } from 'kysely';
@@ -115,4 +115,17 @@ describe('deleting an account', () => {
     await phone(deleteAccount, { confirm: 'delete' });
     expect(await getTokenStatus(campus, laptop.tokens.accessToken)).toBe(401);
   });
+});
+
+test('an account is erased two years after its last sign-in', async ({ campus }) => {
+  await campus.signIn('student');
+  await campus.signIn('lecturer');
+  campus.clock.advance(DAY);
+  await campus.signIn('lecturer');
+  campus.clock.advance(729 * DAY);
+
+  await campus.runJob('erase_inactive_accounts');
+  expect(await campus.db.selectFrom('users').select('displayName').execute()).toEqual([
+    { displayName: 'Helen Zhao' },
+  ]);
 });

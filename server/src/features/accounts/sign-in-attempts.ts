@@ -3,7 +3,7 @@ import { ApiError } from '@campus/core/api/errors';
 import { MINUTE } from '@campus/core/campus-time';
 import { type beginSignIn, phoneReturnUrl, programs } from '@campus/core/features/accounts/sign-in-contract';
 import type { Context } from '../../context';
-import type { IdentityProvider } from '../../services/identity';
+import type { Identity, IdentityProvider } from '../../services/identity';
 import { randomSecret } from './secrets';
 import { issueSignInCode } from './sign-in-codes';
 import { saveUser } from './users';
@@ -26,6 +26,13 @@ function returnLink(
 function failureLink({ log }: Context, attempt: Return, error: unknown): string {
   log.warn({ err: error }, 'a sign-in failed');
   return returnLink(attempt, { error: 'failed' });
+}
+
+/** A wrong claim mapping doesn't fail the sign-in, so it would otherwise show only as empty screens. */
+function warnOfMissingClaims({ log }: Context, { universityId, roles }: Identity): void {
+  if (!universityId) log.warn('sign-on sent no university id; check SIGN_ON_ID_CLAIM');
+  if (roles.length === 0)
+    log.warn('sign-on sent no known role; check SIGN_ON_ROLES_CLAIM and SIGN_ON_DOMAINS');
 }
 
 export function signOnOf({ identity }: Context): IdentityProvider {
@@ -86,6 +93,7 @@ export async function answerAttempt(
       .executeTakeFirstOrThrow(() => new Error('The attempt has expired, or has been answered before.'));
     const identity = await signOnOf(context).identify(attempt, answer);
     if (identity === 'cancelled') return returnLink(attempt, { error: identity });
+    warnOfMissingClaims(context, identity);
     const user = await saveUser(context, identity);
     return returnLink(attempt, { code: await issueSignInCode(context, user.id, attempt.challenge) });
   } catch (error) {

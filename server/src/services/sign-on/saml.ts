@@ -11,6 +11,7 @@ import { SetupError } from '../../settings';
 import type { IdentityProvider, SignOnAttempt } from '../identity';
 import { type Claims, type ClaimSettings, claimValues, identityOf } from './claims';
 import { providerDetails, saysCancelled } from './provider-details';
+import { checkEncryptedTagCount, checkTagCount } from './saml-limits';
 import { elementsNamed, parseXml, readSamlMetadata } from './saml-metadata';
 
 export interface SamlSetup {
@@ -76,7 +77,9 @@ export function samlProvider(
   }
 
   async function verify(attempt: SignOnAttempt, SAMLResponse: string): Promise<Profile> {
-    const response = parseXml(Buffer.from(SAMLResponse, 'base64').toString()).documentElement;
+    const xml = Buffer.from(SAMLResponse, 'base64').toString();
+    checkTagCount(xml);
+    const response = parseXml(xml).documentElement;
     if (
       !response ||
       (response.getAttribute('Destination') ?? ourselves.callbackUrl) !== ourselves.callbackUrl
@@ -84,6 +87,7 @@ export function samlProvider(
       throw new Error('The response is addressed to another service.');
     // Shibboleth signs the response and Entra ID the assertion. One of the two must be signed.
     const signed = elementsNamed(response, 'Signature').some(({ parentNode }) => parentNode === response);
+    if (!signed && keys) await checkEncryptedTagCount(response, keys.privateKey);
     const saml = await exchange(attempt, { wantAuthnResponseSigned: signed, wantAssertionsSigned: !signed });
     await saml.cacheProvider.saveAsync(requestIdOf(attempt), new Date().toISOString());
 

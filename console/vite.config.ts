@@ -1,8 +1,9 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
 
 export default defineConfig({
   base: '/console/',
-  plugins: [react()],
+  plugins: [react(), compression({ algorithms: ['gzip'] })],
   build: { chunkSizeWarningLimit: 1500, reportCompressedSize: false },
 });

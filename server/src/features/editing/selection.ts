@@ -52,10 +52,10 @@ export function conditionOf(editing: Editing, { search, status, origin, where }:
   return sql.join(conditions, sql` and `);
 }
 
-export function orderOf(
-  { content }: Editing,
-  { sort = content.type.searchFields[0], order }: Selection,
-): Sql {
+export function orderOf({ content }: Editing, selection: Selection): Sql {
+  const [titleField] = content.type.searchFields;
+  const { sort = titleField, order } = selection;
+  const tieBreaker = sort === titleField ? sql`id` : sql`fields ->> ${titleField}, id`;
   const key = sort === 'updatedAt' ? sql.ref(`${content.type.name}.updatedAt`) : sql`fields -> ${sort}`;
-  return sql`${key} ${order === 'DESC' ? sql`desc` : sql`asc`}, fields -> ${content.type.searchFields[0]}, id`;
+  return sql`${key} ${order === 'DESC' ? sql`desc` : sql`asc`}, ${tieBreaker}`;
 }

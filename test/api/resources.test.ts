@@ -20,6 +20,18 @@ test('links are sorted by group and then by title', async ({ campus }) => {
   expect(await listTitles(campus)).toEqual(['Majors', 'Tutoring', 'Ask']);
 });
 
+test('group names that differ only in case are one group', async ({ campus }) => {
+  await campus.import(
+    'resources',
+    'links.csv',
+    buildCsv('Library,Ask,https://example.edu/1,', 'LIBRARY,Rooms,https://example.edu/2,'),
+  );
+  expect((await campus.guest(getResources, {})).items).toMatchObject([
+    { group: 'Library' },
+    { group: 'Library' },
+  ]);
+});
+
 test('alumni-only links are served only while the alumni flag is on', async ({ campus }) => {
   await campus.import('resources', 'links.csv', buildCsv('Alumni,Give,https://example.edu,alumni'));
   expect(await listTitles(campus)).toEqual([]);

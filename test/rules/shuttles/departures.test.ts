@@ -1,7 +1,7 @@
 import { campusFormat } from '@campus/core/campus-format';
 import { instantOf, minutesOf, timeAt } from '@campus/core/campus-time';
 import type { Pattern, Timetable } from '@campus/core/features/shuttles/contract';
-import { listRemainingDepartures } from '@campus/core/features/shuttles/departures';
+import { isOutdated, listRemainingDepartures } from '@campus/core/features/shuttles/departures';
 import { listDirections } from '@campus/core/features/shuttles/directions';
 import { listFavoriteStops, listRouteStatuses } from '@campus/core/features/shuttles/next-buses';
 import { abbreviateRoute } from '@campus/core/features/shuttles/route-name';
@@ -72,6 +72,11 @@ test('a departure stays listed until its minute ends', () => {
 test("Friday's 25:10 trip is listed as 01:10 at 00:50 on Saturday", () => {
   const timetable = buildTimetable(buildPattern(['a', 'b'], ['25:10'], { dayIndexes: [0] }));
   expect(listTimes(timetable, 'a', getInstant('00:50', SATURDAY))).toEqual(['01:10']);
+});
+
+test('a timetable is outdated from the day after its last', () => {
+  expect(isOutdated(buildTimetable(), zone, getInstant('23:59', SATURDAY))).toBe(false);
+  expect(isOutdated(buildTimetable(), zone, getInstant('00:00', '2027-03-07'))).toBe(true);
 });
 
 test('buses that leave a stop in opposite directions in the same minute are both listed', () => {

@@ -8,11 +8,7 @@ export function ResourceForm(): ReactNode {
     <>
       <InputRow>
         <TextInput source="title" label="Title" />
-        <TextInput
-          source="group"
-          label="Group"
-          helperText="The heading that it goes under, such as Library"
-        />
+        <TextInput source="group" label="Group" helperText="Its heading, such as Library" />
       </InputRow>
       <TextInput source="url" label="Web address" type="url" />
       <TextInput source="description" label="Description" helperText="One short line under the title" />

@@ -85,3 +85,9 @@ export function listRemainingDepartures(
 
 export const listRoutesAtStop = (routes: readonly ScheduledRoute[], stopId: string): ScheduledRoute[] =>
   routes.filter(({ patterns }) => patterns.some(({ calls }) => calls.some((call) => call.stopId === stopId)));
+
+/** Whether `days` ends before today, as in a cache that has been offline for over a week. */
+export function isOutdated({ days }: RouteSchedules, zone: Zone, now: Instant): boolean {
+  const lastDay = days.at(-1);
+  return lastDay !== undefined && lastDay.date < dateAt(zone, now);
+}

@@ -27,7 +27,11 @@ const open = (kinds: string, weeklyHours: string, aliases?: string): Details => 
   aliases,
   accessibility: 'Level entrance, with accessible and all-gender restrooms on the ground floor.',
 });
-const residence: Details = { kinds: 'housing', hours: 'Residents enter with their Wren Card at any hour.', accessibility: STEP_FREE };
+const residence: Details = {
+  kinds: 'housing',
+  hours: 'Residents enter with their Wren Card at any hour.',
+  accessibility: STEP_FREE,
+};
 const garage: Details = {
   kinds: 'parking',
   weeklyHours: '24/7',
@@ -47,7 +51,11 @@ export const details: Record<BuildingCode, Details> = {
     accessibility: 'The front door has steps. The ramp and the elevator are at the west entrance.',
   },
   LIB: {
-    ...open('library; study', 'Mon-Thu 7:30am-2am; Fri 7:30am-10pm; Sat 10am-10pm; Sun 10am-2am', 'Library; The Stacks'),
+    ...open(
+      'library; study',
+      'Mon-Thu 7:30am-2am; Fri 7:30am-10pm; Sat 10am-10pm; Sun 10am-2am',
+      'Library; The Stacks',
+    ),
     hours: 'Bring your Wren Card after 10 PM.',
     departments: 'University Library; Writing Center; Special Collections; IT Help Desk',
   },
@@ -69,8 +77,14 @@ export const details: Record<BuildingCode, Details> = {
   },
   CAREER: offices('Career Center; Academic Advising; Disability Resources'),
   POLICE: { ...open('', '24/7'), departments: 'Campus Police; Lost and Found; Parking and Transportation' },
-  SCI: { ...teaching('Earth Sciences; Neuroscience; Science Library', 'Science Center; Marsh'), kinds: 'library; study' },
-  ENG: { ...teaching('Civil Engineering; Electrical Engineering; Mechanical Engineering', 'Engineering; Roebling'), kinds: 'study' },
+  SCI: {
+    ...teaching('Earth Sciences; Neuroscience; Science Library', 'Science Center; Marsh'),
+    kinds: 'library; study',
+  },
+  ENG: {
+    ...teaching('Civil Engineering; Electrical Engineering; Mechanical Engineering', 'Engineering; Roebling'),
+    kinds: 'study',
+  },
   CHEM: teaching('Chemistry; Biochemistry'),
   PHYS: teaching('Physics; Astronomy'),
   CS: { ...teaching('Computer Science; Data Science', 'Hopper'), kinds: 'study', weeklyHours: '24/7' },
@@ -84,7 +98,11 @@ export const details: Record<BuildingCode, Details> = {
   LAW: { ...teaching('Law; Law Library', 'Law School'), kinds: 'library; study' },
   LANG: teaching('Modern Languages; Study Abroad', 'I-House'),
   DINE: {
-    ...open('dining', 'Mon-Fri 7-10:30am, 11am-2:30pm, 4:30-9pm; Sat-Sun 9am-2pm, 4:30-8pm', 'Dining Commons; The Orchard'),
+    ...open(
+      'dining',
+      'Mon-Fri 7-10:30am, 11am-2:30pm, 4:30-9pm; Sat-Sun 9am-2pm, 4:30-8pm',
+      'Dining Commons; The Orchard',
+    ),
     departments: 'Dining Services',
   },
   ALDER: residence,
@@ -115,7 +133,10 @@ export const details: Record<BuildingCode, Details> = {
   PARKS: garage,
   FAC: offices('Facilities; Sustainability'),
   PLANT: { hours: 'Not open to the public.' },
-  REC: { ...open('athletics', 'Mon-Fri 6am-11pm; Sat-Sun 8am-9pm', 'Rec Center; Gym'), departments: 'Campus Recreation' },
+  REC: {
+    ...open('athletics', 'Mon-Fri 6am-11pm; Sat-Sun 8am-9pm', 'Rec Center; Gym'),
+    departments: 'Campus Recreation',
+  },
   POOL: open('athletics', 'Mon-Fri 6-9am, noon-8pm; Sat-Sun noon-5pm', 'Aquatic Center; Natatorium'),
   ARENA: { ...venue('The Birdcage'), departments: 'Athletics; Ticket Office' },
   STAD: venue('Stadium'),

@@ -6,7 +6,10 @@ type Facade = keyof typeof facades;
 const styles: [Facade, BuildingCode[]][] = [
   ['hall with a columned porch', ['LIB', 'HUM', 'SOC', 'LAW', 'MUSEUM', 'MUSIC', 'BUS', 'CHEM']],
   ['hall with a clock tower', ['ADMIN', 'CHAPEL', 'MATH', 'EDU', 'DINE']],
-  ['building of glass and stone', ['UNION', 'SCI', 'ENG', 'CS', 'BIO', 'PHYS', 'ART', 'HEALTH', 'NURS', 'MARKET', 'BOOK', 'PLANT']],
+  [
+    'building of glass and stone',
+    ['UNION', 'SCI', 'ENG', 'CS', 'BIO', 'PHYS', 'ART', 'HEALTH', 'NURS', 'MARKET', 'BOOK', 'PLANT'],
+  ],
   ['hall with a wide, curved roof', ['ARENA', 'STAD', 'POOL', 'REC', 'FIELD', 'THEAT', 'TENNIS', 'GREEN']],
   ['building of open decks', ['PARKN', 'PARKS']],
   ['round tower with a dome', ['OBS']],
@@ -23,14 +26,18 @@ function tree(x: number, size: number, leaves: string): string {
     `<circle cx="${x + dx * size}" cy="${GROUND - dy * size}" r="${radius * size}" fill="${fill}"/>`;
   return (
     box(x - 5 * size, GROUND - 60 * size, 10 * size, 84 * size, '#5B4636', 3) +
-    crown(-28, 72, 36, leaves) + crown(28, 76, 38, leaves) + crown(0, 112, 44, leaves) + crown(-12, 122, 24, '#FFFFFF18')
+    crown(-28, 72, 36, leaves) +
+    crown(28, 76, 38, leaves) +
+    crown(0, 112, 44, leaves) +
+    crown(-12, 122, 24, '#FFFFFF18')
   );
 }
 
 /** A drawing of the building. Buildings of one style share three, so that the first start stays quick. */
 export function pictureOf(code: BuildingCode): { svg: string; alt: string } {
   const [facade, codes] = styles.find(([, members]) => members.includes(code)) ?? ['house with a slate roof'];
-  const { wall, size, sky, leaves } = scenes[(codes?.indexOf(code) ?? code.charCodeAt(0)) % scenes.length] ?? scenes[0];
+  const { wall, size, sky, leaves } =
+    scenes[(codes?.indexOf(code) ?? code.charCodeAt(0)) % scenes.length] ?? scenes[0];
   const parts = [
     `<linearGradient id="sky" x2="0" y2="1"><stop stop-color="${sky[0]}"/><stop offset=".75" stop-color="${sky[1]}"/></linearGradient>`,
     box(0, 0, 960, 540, 'url(#sky)'),
@@ -40,7 +47,10 @@ export function pictureOf(code: BuildingCode): { svg: string; alt: string } {
     facades[facade](wall, size),
     figure('M0 490q480 -50 960 0v50h-960z', '#7FB068'),
     figure(`M452 ${GROUND}h56l70 120h-196z`, '#EDE5D3'),
-    tree(130, 0.85, leaves[1]) + tree(44, 1.35, leaves[0]) + tree(846, 0.8, leaves[0]) + tree(922, 1.25, leaves[1]),
+    tree(130, 0.85, leaves[1]) +
+      tree(44, 1.35, leaves[0]) +
+      tree(846, 0.8, leaves[0]) +
+      tree(922, 1.25, leaves[1]),
   ];
   return {
     svg: `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="540">${parts.join('')}</svg>`,

@@ -7,7 +7,21 @@ import { details } from './details';
 import { type BuildingCode, sampleBuildings } from './list';
 import { pictureOf } from './picture';
 
-const headers = ['code', 'name', 'lat', 'lng', 'aliases', 'kinds', 'weeklyHours', 'hours', 'closures', 'departments', 'accessibility', 'photoUrl', 'photoAlt'] as const;
+const headers = [
+  'code',
+  'name',
+  'lat',
+  'lng',
+  'aliases',
+  'kinds',
+  'weeklyHours',
+  'hours',
+  'closures',
+  'departments',
+  'accessibility',
+  'photoUrl',
+  'photoAlt',
+] as const;
 
 export async function seedBuildings(context: Context): Promise<void> {
   const today = dateAt(context.campus.zone, context.clock.now());
@@ -20,8 +34,19 @@ export async function seedBuildings(context: Context): Promise<void> {
     const { code } = building;
     const { svg, alt } = pictureOf(code);
     if (!stored.has(svg)) stored.set(svg, storePicture(context.db, Buffer.from(svg)));
-    const row = { ...building, ...details[code], closures: closures[code], photoUrl: await stored.get(svg), photoAlt: alt };
+    const row = {
+      ...building,
+      ...details[code],
+      closures: closures[code],
+      photoUrl: await stored.get(svg),
+      photoAlt: alt,
+    };
     return headers.map((header) => row[header]);
   });
-  await importSample(context, 'buildings', 'buildings.csv', writeCsv([[...headers], ...(await Promise.all(rows))]));
+  await importSample(
+    context,
+    'buildings',
+    'buildings.csv',
+    writeCsv([[...headers], ...(await Promise.all(rows))]),
+  );
 }

@@ -42,7 +42,8 @@ export function along(points: Point[], spacing: number): { center: Point; turn: 
   let next = spacing / 2;
   for (const [a, b] of pairs(points)) {
     const turn = (Math.atan2(b[1] - a[1], b[0] - a[0]) * 180) / Math.PI;
-    for (; next < distance(a, b); next += spacing) spots.push({ center: between(a, b, next / distance(a, b)), turn });
+    for (; next < distance(a, b); next += spacing)
+      spots.push({ center: between(a, b, next / distance(a, b)), turn });
     next -= distance(a, b);
   }
   return spots;

@@ -35,10 +35,19 @@ export function pointOn({ center, turn }: Pick<Site, 'center' | 'turn'>, offset:
 
 export function ringsOf(site: Site): Point[][] {
   return outlines[site.footprint].map((ring) =>
-    [...ring, ...ring.slice(0, 1)].map(([x, y]) => pointOn(site, [(x * site.width) / 10, (y * site.depth) / 10])),
+    [...ring, ...ring.slice(0, 1)].map(([x, y]) =>
+      pointOn(site, [(x * site.width) / 10, (y * site.depth) / 10]),
+    ),
   );
 }
 
-export function plot(footprint: Footprint, x: number, y: number, width: number, depth: number, turn = 0): Point[] {
+export function plot(
+  footprint: Footprint,
+  x: number,
+  y: number,
+  width: number,
+  depth: number,
+  turn = 0,
+): Point[] {
   return ringsOf({ footprint, center: [x, y], width, depth, turn })[0] ?? [];
 }

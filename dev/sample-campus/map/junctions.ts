@@ -12,7 +12,8 @@ function crossing([a, b]: Segment, [c, d]: Segment): Point | undefined {
   const cross = (p: Point, q: Point, r: Point, s: Point): number =>
     (q[0] - p[0]) * (s[1] - r[1]) - (q[1] - p[1]) * (s[0] - r[0]);
   const [first, second] = [cross(a, c, c, d) / cross(a, b, c, d), cross(a, c, a, b) / cross(a, b, c, d)];
-  const within = (share: number, length: number): boolean => Math.abs(share - 0.5) <= 0.5 + NEAR_MISS_M / length;
+  const within = (share: number, length: number): boolean =>
+    Math.abs(share - 0.5) <= 0.5 + NEAR_MISS_M / length;
   return within(first, distance(a, b)) && within(second, distance(c, d)) ? between(a, b, first) : undefined;
 }
 
@@ -31,6 +32,10 @@ export function withJunctions(ways: Drawn[]): Drawn[] {
   }
   return lines.map(({ tags, segments }) => ({
     tags,
-    lines: [segments.flatMap(({ ends: [start], points }) => points.sort((a, b) => distance(start, a) - distance(start, b)))],
+    lines: [
+      segments.flatMap(({ ends: [start], points }) =>
+        points.sort((a, b) => distance(start, a) - distance(start, b)),
+      ),
+    ],
   }));
 }

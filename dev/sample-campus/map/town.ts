@@ -30,6 +30,9 @@ const houses = [streets['Church Street'], streets['Seneca Street']]
   );
 
 export const town: Drawn[] = [
-  ...Object.entries(streets).map(([name, points]) => ({ tags: { highway: 'residential', name }, lines: [points] })),
+  ...Object.entries(streets).map(([name, points]) => ({
+    tags: { highway: 'residential', name },
+    lines: [points],
+  })),
   { tags: { building: 'house' }, lines: houses },
 ];

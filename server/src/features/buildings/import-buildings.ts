@@ -17,12 +17,17 @@ function looksSwapped({ lat, lng }: Position, center: Position | undefined): boo
   return Math.abs(lat) > 90 || (isNear({ lat: lng, lng: lat }) && !isNear({ lat, lng }));
 }
 
-async function* readBuildings(reading: Reading, center?: Position): AsyncIterable<SourceRecord<BuildingFields>> {
+async function* readBuildings(
+  reading: Reading,
+  center?: Position,
+): AsyncIterable<SourceRecord<BuildingFields>> {
   const { file, report } = reading;
   const records: SourceRecord<BuildingFields>[] = [];
   for await (const record of isOsmFile(file) ? readOsmBuildings(reading) : readBuildingTable(reading)) {
     if (records.push(record) > MOST_BUILDINGS)
-      throw new ImportRefused(`${file.name} is over the limit of ${MOST_BUILDINGS.toLocaleString('en')} buildings.`);
+      throw new ImportRefused(
+        `${file.name} is over the limit of ${MOST_BUILDINGS.toLocaleString('en')} buildings.`,
+      );
   }
 
   const swapped = new Set(records.filter(({ fields }) => looksSwapped(fields, center)));
@@ -32,7 +37,8 @@ async function* readBuildings(reading: Reading, center?: Position): AsyncIterabl
         "on the console's upload page, or add --column lat=Header --column lng=Header.",
     );
   }
-  for (const { key, line } of swapped) report({ key, line, column: 'lat', cause: 'Latitude and longitude look swapped.' });
+  for (const { key, line } of swapped)
+    report({ key, line, column: 'lat', cause: 'Latitude and longitude look swapped.' });
   yield* records.filter((record) => !swapped.has(record));
 }
 

@@ -24,7 +24,9 @@ export async function convertOsm(file: ImportFile): Promise<BaseMap> {
   const features = await readOsm(file);
   const [areas, ways] = [features.flatMap(areasOf), features.flatMap(waysOf)];
   if (areas.length + ways.length === 0)
-    throw new ImportRefused(`${file.name} has no buildings, paths or roads. Export the area around the campus.`);
+    throw new ImportRefused(
+      `${file.name} has no buildings, paths or roads. Export the area around the campus.`,
+    );
   return {
     attribution: { text: '© OpenStreetMap contributors', url: 'https://www.openstreetmap.org/copyright' },
     areas,

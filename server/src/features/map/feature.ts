@@ -7,6 +7,11 @@ import { readBaseMap } from './map-file';
 export const map: Feature = {
   commands: addMapCommand,
   routes: (context) => [
-    heldRoute(context, getBaseMap, [], async () => (await readBaseMap(context.campus.folder)) ?? emptyBaseMap),
+    heldRoute(
+      context,
+      getBaseMap,
+      [],
+      async () => (await readBaseMap(context.campus.folder)) ?? emptyBaseMap,
+    ),
   ],
 };

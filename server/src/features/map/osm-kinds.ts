@@ -5,7 +5,16 @@ import type { Tags } from './read-osm';
 export type TagRules<Kind> = [Kind, Record<string, string>][];
 
 const areaRules: TagRules<AreaKind> = [
-  ['water', { natural: 'water', waterway: 'riverbank', landuse: 'reservoir basin', leisure: 'swimming_pool', amenity: 'fountain' }],
+  [
+    'water',
+    {
+      natural: 'water',
+      waterway: 'riverbank',
+      landuse: 'reservoir basin',
+      leisure: 'swimming_pool',
+      amenity: 'fountain',
+    },
+  ],
   ['pitch', { leisure: 'pitch' }],
   ['track', { leisure: 'track' }],
   ['parking', { amenity: 'parking' }],
@@ -31,10 +40,13 @@ const wayRules: TagRules<WayKind> = [
   ['road', { highway: 'motorway_link trunk_link primary_link secondary_link tertiary_link' }],
 ];
 
-const isOneOf = (value: string | undefined, values: string): boolean => values.split(' ').includes(value ?? '');
+const isOneOf = (value: string | undefined, values: string): boolean =>
+  values.split(' ').includes(value ?? '');
 
 export function kindByTags<Kind>(rules: TagRules<Kind>, tags: Tags): Kind | undefined {
-  return rules.find(([, rule]) => Object.entries(rule).some(([key, values]) => isOneOf(tags[key], values)))?.[0];
+  return rules.find(([, rule]) =>
+    Object.entries(rule).some(([key, values]) => isOneOf(tags[key], values)),
+  )?.[0];
 }
 
 export const isBuilding = ({ building }: Tags): boolean => !!building && building !== 'no';

@@ -38,8 +38,16 @@ const onEarth = ([lng = NaN, lat = NaN]: Position): boolean => Math.abs(lng) <= 
 
 function shapesOf(geometry: Geometry | null): Pick<OsmFeature, 'point' | 'lines' | 'polygons'> {
   const [lines, polygons] = [
-    geometry?.type === 'LineString' ? [geometry.coordinates] : geometry?.type === 'MultiLineString' ? geometry.coordinates : [],
-    geometry?.type === 'Polygon' ? [geometry.coordinates] : geometry?.type === 'MultiPolygon' ? geometry.coordinates : [],
+    geometry?.type === 'LineString'
+      ? [geometry.coordinates]
+      : geometry?.type === 'MultiLineString'
+        ? geometry.coordinates
+        : [],
+    geometry?.type === 'Polygon'
+      ? [geometry.coordinates]
+      : geometry?.type === 'MultiPolygon'
+        ? geometry.coordinates
+        : [],
   ];
   return {
     point: geometry?.type === 'Point' && onEarth(geometry.coordinates) ? geometry.coordinates : undefined,
@@ -57,5 +65,9 @@ export async function readOsm(file: ImportFile): Promise<OsmFeature[]> {
   } catch (error) {
     throw new ImportRefused(`${file.name} can't be read as OpenStreetMap data: ${(error as Error).message}`);
   }
-  return features.map(({ id, properties, geometry }) => ({ id: String(id), tags: properties ?? {}, ...shapesOf(geometry) }));
+  return features.map(({ id, properties, geometry }) => ({
+    id: String(id),
+    tags: properties ?? {},
+    ...shapesOf(geometry),
+  }));
 }

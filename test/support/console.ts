@@ -6,6 +6,7 @@ import { type Account, chooseAccount } from './sign-in';
 /** A browser test at a desk, on a campus where the sample editor and admin hold their grants. */
 export const test = base.extend({
   viewport: { width: 1280, height: 900 },
+  contextOptions: { reducedMotion: 'reduce' },
   async campus({ campus }, use) {
     await seedGrants(campus.context);
     await use(campus);

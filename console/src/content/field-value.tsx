@@ -2,16 +2,14 @@ import { fieldLabel, formatField } from '@campus/core/content/field-text';
 import { shorten } from '@campus/core/rich-text';
 import { Box, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
-import { useResourceContext } from 'react-admin';
 import { useCampus } from '../data/use-campus';
-import { usePages } from '../shell/use-pages';
+import { useContentType } from './use-content-type';
 
 const MAX_TEXT_LENGTH = 240;
 
 export function FieldValue({ name, value }: { name: string; value: unknown }): ReactNode {
   const { zone } = useCampus();
-  const pagePath = useResourceContext();
-  const type = usePages().find(({ path }) => path === pagePath)?.content?.type;
+  const type = useContentType();
   const text = shorten(String(formatField(type ?? {}, name, value, zone)), MAX_TEXT_LENGTH);
   return (
     <Typography variant="body2" sx={{ mt: 0.5, overflowWrap: 'anywhere' }}>

@@ -5,6 +5,8 @@ import type { Reading } from './reading';
 import type { Columns } from './table/columns';
 
 export const EXAMPLES_SHOWN = 20;
+/** The `source` of every feed starts with this. */
+export const FEED_SOURCE_PREFIX = 'feed ';
 
 /** How many records, and the names of the first few. */
 export interface Tally {
@@ -26,6 +28,7 @@ export interface Importing extends Transaction {
   source: string;
   /** Who or what the history names for these changes. */
   actor: string;
+  dryRun: boolean;
   /** The keys of the bad rows reported so far. Their records stay as they are. */
   keptKeys: ReadonlySet<string>;
   /** Whether a bad row was too broken to tell its key. It could be any record's, so none may be removed. */

@@ -34,7 +34,7 @@ export const emptyFile = (file: ImportFile): ImportRefused =>
 
 /** Imports a file in one transaction. If it is refused, the old data stays in place. */
 export function runImport({ pool, campus, clock }: Store, request: ImportRequest): Promise<ImportChanges> {
-  const { kind, file, actor, dryRun, confirmRemoval } = request;
+  const { kind, file, actor, dryRun = false, confirmRemoval } = request;
   const source = request.source ?? (kind.sourcePerFile ? `file ${file.name}` : 'file');
   const keptKeys = new Set<string>();
   let unknownRow = false;
@@ -61,6 +61,7 @@ export function runImport({ pool, campus, clock }: Store, request: ImportRequest
       reading,
       source,
       actor,
+      dryRun,
       keptKeys,
       hasUnknownRow: () => unknownRow,
     });

@@ -16,6 +16,7 @@ async function saveDraft(page: Page, { contentType, inputs, selections = {} }: P
 }
 
 async function refreshScreen(appPage: Page, { appSearch }: PublishingCase) {
+  await appPage.bringToFront();
   if (!appSearch) return refresh(appPage);
   await appPage.reload();
   await appPage.getByRole('searchbox').fill(appSearch);
@@ -42,12 +43,15 @@ test('for each content type, the app hides a draft and shows it once published',
   for (const publishingCase of publishingCases) {
     await test.step(publishingCase.contentType, async () => {
       const record = appPage.getByText(publishingCase.expectedText).filter({ visible: true });
+      // Chromium throttles a background tab to one frame a second, which slows each click.
+      await page.bringToFront();
       await saveDraft(page, publishingCase);
       await publishingCase.seed?.(campus);
       await appPage.goto(`/app${publishingCase.appPath}`);
       await refreshScreen(appPage, publishingCase);
       await expect(record).toHaveCount(0);
 
+      await page.bringToFront();
       await saveWith(page, 'Publish');
       await refreshScreen(appPage, publishingCase);
       await expect(record.first()).toBeVisible();

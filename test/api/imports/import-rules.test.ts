@@ -1,8 +1,9 @@
+import { getSourceName } from '@campus/server/features/feeds/import-feed';
 import { expect } from 'vitest';
 import { test } from '../../support/api-test';
 import type { TestCampus } from '../../support/campus';
 import { createResourcesCsv } from '../../support/uploads';
-import { listPublicTitles } from '../editing/link-editor';
+import { createLinkEditor, listPublicTitles } from '../editing/link-editor';
 
 const createTitles = (count: number) => Array.from({ length: count }, (_, index) => `Link ${index}`);
 const importLinks = (campus: TestCampus, csv: string, options = {}) =>
@@ -70,4 +71,27 @@ test('a removed record returns when the file lists it again', async ({ campus })
   await importLinks(campus, createResourcesCsv(['Advising']));
   await importLinks(campus, createResourcesCsv(['Advising', 'Library']));
   expect(await listPublicTitles(campus)).toEqual(['Advising', 'Library']);
+});
+
+test.for([
+  { previousSource: 'file old.csv', changedCount: 1 },
+  { previousSource: getSourceName('1'), changedCount: 0 },
+])(
+  'a new file changes $changedCount records that came from $previousSource',
+  async ({ previousSource, changedCount }, { campus }) => {
+    await importLinks(campus, createResourcesCsv(['Library']), { source: previousSource });
+    const { changed } = await importLinks(campus, 'Group,Title,URL\nStudy,Library,https://new.example.edu');
+    expect(changed.count).toBe(changedCount);
+  },
+);
+
+test("a dry run warns of a value that an editor's change overrides", async ({ campus }) => {
+  const editor = await createLinkEditor(campus);
+  await editor.create({ title: 'Library', url: 'https://typed.example.edu' });
+  const { problems } = await importLinks(campus, createResourcesCsv(['Library', 'Tutoring']), {
+    dryRun: true,
+  });
+  expect(problems).toEqual([
+    { advisory: true, cause: expect.stringContaining('"Library" will still differ') },
+  ]);
 });

@@ -1,13 +1,15 @@
 import { changedFields } from '@campus/core/content/changed-fields';
 import type { Revision, Values } from '@campus/core/content/entry';
+import { shapeOf } from '@campus/core/content/fill-blanks';
 import { Box, ListItem, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import { useCampus } from '../../data/use-campus';
 import { StatusChip } from '../../ui/status-chip';
 import { FieldValue } from '../field-value';
 import { statusLooks } from '../status';
+import { useContentType } from '../use-content-type';
 
-const valuesOf = ({ fields, publishAt, expireAt }: Revision): Values => ({
+const getValues = ({ fields, publishAt, expireAt }: Revision): Values => ({
   ...fields,
   showFrom: publishAt,
   hideAfter: expireAt,
@@ -22,7 +24,11 @@ interface Props {
 /** Who made a version and when, and what it changed. */
 export function RevisionRow({ revision, before, children }: Props): ReactNode {
   const { when } = useCampus();
-  const values = valuesOf(revision);
+  const type = useContentType();
+  const values = getValues(revision);
+  const changedNames = changedFields(before ? getValues(before) : {}, values);
+  // jsonb orders keys by length, so the schema supplies the display order.
+  const orderedNames = Object.keys({ ...(type && shapeOf(type.fields)), ...values });
   return (
     <ListItem
       disableGutters
@@ -38,9 +44,11 @@ export function RevisionRow({ revision, before, children }: Props): ReactNode {
         <StatusChip {...statusLooks[revision.status]} />
         {children}
       </Box>
-      {changedFields(before ? valuesOf(before) : {}, values).map((name) => (
-        <FieldValue key={name} name={name} value={values[name]} />
-      ))}
+      {orderedNames
+        .filter((name) => changedNames.includes(name))
+        .map((name) => (
+          <FieldValue key={name} name={name} value={values[name]} />
+        ))}
     </ListItem>
   );
 }

@@ -1,7 +1,7 @@
 import type { ImportReport } from '@campus/core/content/import-report';
 import { reportImport } from '../../content/report-import';
 import type { Context } from '../../context';
-import type { ImportKind } from '../../imports/import-kind';
+import { FEED_SOURCE_PREFIX, type ImportKind } from '../../imports/import-kind';
 import { ImportRefused } from '../../imports/reading';
 import type { ImportRequest } from '../../imports/run-import';
 import { withTemporaryFile } from '../../imports/temporary-file';
@@ -9,7 +9,7 @@ import { downloadFeed } from './download-feed';
 import type { FeedRow } from './tables';
 
 /** The feed's entry in the `sources` column of its records. */
-export const getSourceName = (feedId: string): string => `feed ${feedId}`;
+export const getSourceName = (feedId: string): string => FEED_SOURCE_PREFIX + feedId;
 
 function findImportKind({ features }: Context, name: string): ImportKind {
   const kind = features

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { DAY, isoInstant } from '@campus/core/campus-time';
 import { seedAnnouncement } from '../scenarios/announcements';
 import { seedCheckIn, seedGame, seedOpenGame } from '../scenarios/check-in';
@@ -34,6 +35,20 @@ test('a guest browses results and upcoming games by sport, and cannot check in',
   await gameRows.click();
   await expect(card(page, 'Student check-in')).toContainText('Sign in to see this');
   await expect(button(page, 'Check in')).toBeHidden();
+});
+
+test("a game's screen adds it to the calendar and shows its venue on the map", async ({ campus, page }) => {
+  await campus.import('buildings', 'buildings.csv', 'code,name,lat,lng\nARENA,Kessler Arena,42.73,-75.31');
+  await openAsGuest(page, (await seedOpenGame(campus)).path);
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Add to device calendar').click(),
+  ]);
+  expect(await readFile(await download.path(), 'utf8')).toContain('DTSTART:20270308T143000Z');
+
+  await button(page, 'Show on map').click();
+  await expect(card(page, 'Kessler Arena')).toBeVisible();
 });
 
 test('the athletics, points and announcement screens are accessible', async ({ campus, page }) => {

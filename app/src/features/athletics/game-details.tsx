@@ -45,13 +45,15 @@ export function GameDetails({ game }: { game: Game }): ReactNode {
   const { zone, format } = useCampus();
   const zoneNote = useZoneNote();
   const isScheduled = getGamePhase(game, zone, useNow()) !== 'played' && !game.cancelled;
+  const startTime = formatStartTime(game, format);
+  const timeLines = game.allDay ? [isScheduled && startTime] : [startTime, zoneNote];
   return (
     <>
       <Card>
         <Row
           icon={Clock}
           title={datesText(game, zone, format)}
-          detail={[formatStartTime(game, format), !game.allDay && zoneNote].filter(Boolean).join('\n')}
+          detail={timeLines.filter(Boolean).join('\n')}
         />
         {!!game.locationName && <Row icon={MapPin} title={game.locationName} />}
       </Card>

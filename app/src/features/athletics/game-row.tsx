@@ -1,6 +1,7 @@
 import { dateAt, type IsoDate } from '@campus/core/campus-time';
 import type { Game } from '@campus/core/features/athletics/contract';
 import { formatStartTime } from '@campus/core/features/athletics/wording';
+import { datesText, spansDays } from '@campus/core/features/events/event-time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCampus, useNow } from '../../data';
@@ -30,7 +31,7 @@ export function GameRow({ game, showDay }: GameRowProps): ReactNode {
   const go = useGo();
   const date = dateAt(zone, Date.parse(game.startsAt));
   const time = formatStartTime(game, format);
-  const when = showDay ? `${format.day(date, now, 'shortWeekday')}, ${time}` : time;
+  const startText = showDay ? `${format.day(date, now, 'shortWeekday')} · ${time}` : time;
   return (
     <Row
       leading={showDay && <GameDateTile date={date} />}
@@ -39,7 +40,7 @@ export function GameRow({ game, showDay }: GameRowProps): ReactNode {
     >
       {!game.result && (
         <Text kind="detail" tone={game.cancelled ? 'muted' : 'brand'} bold tabular>
-          {when}
+          {spansDays(game, zone) ? datesText(game, zone, format) : startText}
         </Text>
       )}
       {!!game.locationName && (

@@ -2,6 +2,7 @@ import { dateAt } from '@campus/core/campus-time';
 import type { Game } from '@campus/core/features/athletics/contract';
 import { getGamePhase } from '@campus/core/features/athletics/game-time';
 import { formatStartTime, parseScore } from '@campus/core/features/athletics/wording';
+import { datesText, spansDays } from '@campus/core/features/events/event-time';
 import type { ReactNode } from 'react';
 import { useCampus, useNow } from '../../data';
 import { Avatar, Card, Inline, Stack, Text } from '../../ui';
@@ -18,7 +19,9 @@ function Team({ name }: { name: string }): ReactNode {
 function useStatus(game: Game): { caption: string; headline: string } {
   const { zone, format } = useCampus();
   const now = useNow();
-  const day = format.day(dateAt(zone, Date.parse(game.startsAt)), now);
+  const day = spansDays(game, zone)
+    ? datesText(game, zone, format)
+    : format.day(dateAt(zone, Date.parse(game.startsAt)), now);
   if (game.cancelled) return { caption: day, headline: 'Cancelled' };
   if (game.result) {
     const { outcome = 'Result', figures } = parseScore(game.result);

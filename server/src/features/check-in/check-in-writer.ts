@@ -1,11 +1,14 @@
 import type pg from 'pg';
 
-const MOST_IN_A_STATEMENT = 500;
+const MAX_BATCH_SIZE = 500;
+/** Batches run one at a time, so without a timeout one dead connection would block every later check-in. */
+const BATCH_TIMEOUT_MS = 10_000;
 
 // The join leaves out an account deleted a moment ago, which would otherwise fail everyone in the statement.
 // The order keeps two instances from deadlocking.
 const insertCheckIns = {
   name: 'insert-check-ins',
+  query_timeout: BATCH_TIMEOUT_MS,
   text: `
     insert into check_ins (id, user_id, game_id, checked_in_at, lat, lng, points)
     select sent.* from json_to_recordset($1) as sent (
@@ -28,7 +31,7 @@ export interface NewCheckIn {
 /** Resolves once the row is committed, or with false if the student already has one for that game. */
 export type WriteCheckIn = (checkIn: NewCheckIn) => Promise<boolean>;
 
-interface Waiting {
+interface QueuedCheckIn {
   checkIn: NewCheckIn;
   resolve: (stored: boolean) => void;
   reject: (error: unknown) => void;
@@ -36,13 +39,13 @@ interface Waiting {
 
 /** A lone check-in is written at once. Those that arrive meanwhile share the next statement and its commit. */
 export function checkInWriter(pool: pg.Pool): WriteCheckIn {
-  const queue: Waiting[] = [];
+  const queue: QueuedCheckIn[] = [];
   let writing = false;
 
   async function drain(): Promise<void> {
     writing = true;
     while (queue.length > 0) {
-      const batch = queue.splice(0, MOST_IN_A_STATEMENT);
+      const batch = queue.splice(0, MAX_BATCH_SIZE);
       try {
         const values = [JSON.stringify(batch.map(({ checkIn }) => checkIn))];
         const { rows } = await pool.query<{ id: string }>({ ...insertCheckIns, values });

@@ -4,7 +4,21 @@ import { hasEnded, listEarnedPrizes, sumSeasonPoints } from '@campus/core/featur
 import { sql } from 'kysely';
 import { liveRecords } from '../../content/content-table';
 import type { Context } from '../../context';
-import { readPoints } from '../check-in/read-points';
+
+interface RewardHistory {
+  checkIns: { checkedInAt: string; points: number }[] | null;
+  collectedAtByPrizeId: Record<string, string> | null;
+}
+
+// Every check-in is followed by this read, so it is one prepared statement.
+const selectRewardHistory = {
+  name: 'select-reward-history',
+  text: `select
+    (select json_agg(json_build_object('checkedInAt', checked_in_at, 'points', points))
+      from check_ins where user_id = $1) as "checkIns",
+    (select json_object_agg(prize_id, collected_at)
+      from prize_collections where user_id = $1) as "collectedAtByPrizeId"`,
+};
 
 /** A student's standing in each season that has begun, the one that ends last coming first. */
 export type ReadStandings = (userId: string) => Promise<SeasonStanding[]>;
@@ -24,23 +38,13 @@ export function standingsReader({ db, pool, hold, campus: { zone } }: Context): 
   return async (userId) => {
     const { seasons, prizes } = await programme();
     if (seasons.length === 0) return [];
-    const [{ checkIns }, collections] = await Promise.all([
-      readPoints(pool, userId),
-      db
-        .selectFrom('prizeCollections')
-        .select(['prizeId', 'collectedAt'])
-        .where('userId', '=', userId)
-        .execute(),
-    ]);
-    const collected = new Map(
-      collections.map(({ prizeId, collectedAt }) => [prizeId, collectedAt.toISOString()]),
-    );
+    const [history] = (await pool.query<RewardHistory>({ ...selectRewardHistory, values: [userId] })).rows;
     return seasons.map((season) => ({
       ...season,
-      points: sumSeasonPoints(season, checkIns, zone),
+      points: sumSeasonPoints(season, history?.checkIns ?? [], zone),
       prizes: prizes
         .filter(({ seasonId }) => seasonId === season.id)
-        .map((prize) => ({ ...prize, collectedAt: collected.get(prize.id) ?? null })),
+        .map((prize) => ({ ...prize, collectedAt: history?.collectedAtByPrizeId?.[prize.id] ?? null })),
     }));
   };
 }

@@ -14,6 +14,11 @@ import {
 import { expect, test } from '../support/browser-test';
 import { buildCalendar, buildEvent } from '../support/feed-documents';
 
+const TWO_PAGE_CALENDAR = buildCalendar(
+  ...Array.from({ length: 400 }, (_, index) => buildEvent(`Talk ${index}`)),
+  buildEvent('Finale', { DTSTART: '20270401T190000', CATEGORIES: 'Arts' }),
+);
+
 const getEventRows = (page: Page) => button(page, /\d\s[AP]M/);
 
 test('the calendar filters by category, date range and tab', async ({ campus, page }) => {
@@ -79,12 +84,7 @@ test('"Show on map" opens the building of the event', async ({ campus, page }) =
 });
 
 test('scrolling loads the next page and keeps few rows mounted', async ({ campus, page }) => {
-  const talks = Array.from({ length: 400 }, (_, index) => buildEvent(`Talk ${index}`));
-  await campus.import(
-    'events',
-    'events.ics',
-    buildCalendar(...talks, buildEvent('Finale', { DTSTART: '20270401T190000' })),
-  );
+  await campus.import('events', 'events.ics', TWO_PAGE_CALENDAR);
   await openAsGuest(page, '/events');
   await getEventRows(page).first().hover();
   await expect(async () => {
@@ -92,6 +92,13 @@ test('scrolling loads the next page and keeps few rows mounted', async ({ campus
     await expect(button(page, /^Finale/)).toBeVisible({ timeout: 250 });
   }).toPass({ intervals: [50] });
   expect(await getEventRows(page).count()).toBeLessThan(60);
+});
+
+test('a category filter finds an event beyond the synced page', async ({ campus, page }) => {
+  await campus.import('events', 'events.ics', TWO_PAGE_CALENDAR);
+  await openAsGuest(page, '/events');
+  await page.getByRole('radio', { name: 'Arts' }).click();
+  await expect(getEventRows(page)).toHaveText([/Finale/]);
 });
 
 test('the news, calendar and aid screens are accessible and fit large text', async ({ campus, page }) => {

@@ -50,6 +50,11 @@ describe('buildAgenda', () => {
     );
   });
 
+  test('a date filter omits a party that began the evening before', () => {
+    const party = createEvent('Party', '09T22:00', '10T02:00');
+    expect(listAgenda([party], { from: '2027-03-10', to: '2027-03-10' })).toEqual([]);
+  });
+
   test("lists a running exhibition after today's own events", () => {
     const events = [createEvent('Exhibition', '01T00:00', '12T00:00', true), createEvent('Talk', '08T19:00')];
     expect(listAgenda(events)).toEqual(['2027-03-08 Talk', '2027-03-08 Exhibition']);

@@ -2,16 +2,19 @@ import { addDays, dateAt, type Instant, instantOf, isoInstant } from '@campus/co
 import { newsContent } from '@campus/core/features/news/content';
 import { richTextFromHtml } from '@campus/core/rich-text-from-html';
 import type { Context } from '@campus/server/context';
+import { getSourceName } from '@campus/server/features/feeds/import-feed';
 import { storePicture } from '@campus/server/features/media/store-picture';
 import escapeHtml from 'escape-html';
 import { addRecord } from '../../add-record';
 import { importSample } from '../import-sample';
 import { alumniStory, feedStories, type Story } from './stories';
 
+export const SAMPLE_FEED_ID = 'sample-news';
+const PUBLISH_TIME = '08:30';
 const SITE_URL = 'https://news.wrenfield.example';
 
 function getPublishTime({ campus: { zone }, clock }: Context, { daysAgo }: Story): Instant {
-  return instantOf(zone, addDays(dateAt(zone, clock.now()), -daysAgo));
+  return Math.min(clock.now(), instantOf(zone, addDays(dateAt(zone, clock.now()), -daysAgo), PUBLISH_TIME));
 }
 
 const storeIllustration = ({ db }: Context, { illustration }: Story): Promise<string> =>
@@ -33,13 +36,17 @@ async function buildRssItem(context: Context, story: Story): Promise<string> {
   </item>`;
 }
 
-export async function seedNews(context: Context): Promise<void> {
+export async function buildSampleRss(context: Context): Promise<string> {
   const items = await Promise.all(feedStories.map((story) => buildRssItem(context, story)));
-  const feed = `<rss version="2.0" xmlns:content="http://purl.org/rss/1.0/modules/content/"
+  return `<rss version="2.0" xmlns:content="http://purl.org/rss/1.0/modules/content/"
       xmlns:dc="http://purl.org/dc/elements/1.1/" xmlns:media="http://search.yahoo.com/mrss/">
     <channel><title>Wrenfield News</title><link>${SITE_URL}</link>${items.join('\n')}</channel>
   </rss>`;
-  await importSample(context, 'news', 'news.xml', feed);
+}
+
+export async function seedNews(context: Context): Promise<void> {
+  const source = getSourceName(SAMPLE_FEED_ID);
+  await importSample(context, 'news', 'news.xml', await buildSampleRss(context), { source });
 
   // RSS has no audience field, so the alumni story is added as a record.
   await addRecord(context, newsContent, alumniStory.slug, {

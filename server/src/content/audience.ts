@@ -1,4 +1,5 @@
 import { type Persona, personas } from '@campus/core/access';
+import { selectHomeItems } from '@campus/core/audience';
 import type { Flags } from '@campus/core/flags';
 import { type RawBuilder, sql } from 'kysely';
 
@@ -12,10 +13,6 @@ export function firstForEachPersona<Item extends { audiences: Persona[] }>(
   items: Item[],
   count: number,
 ): Item[] {
-  const chosen = new Set(
-    personas.flatMap((persona) =>
-      items.filter(({ audiences }) => audiences.length === 0 || audiences.includes(persona)).slice(0, count),
-    ),
-  );
+  const chosen = new Set(personas.flatMap((persona) => selectHomeItems(items, persona, count)));
   return items.filter((item) => chosen.has(item));
 }

@@ -1,9 +1,10 @@
+import { selectHomeItems } from '@campus/core/audience';
 import { listNextEvents } from '@campus/core/features/events/contract';
 import { daysOf, formatStartAndLocation, isOver } from '@campus/core/features/events/event-time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useCampus, useNow, usePublic } from '../../data';
-import { useForPersona } from '../../session';
+import { usePersona } from '../../session';
 import { Loaded, useGo } from '../../shell';
 import { Card, EmptyState, Row } from '../../ui';
 import { DateTile } from './date-tile';
@@ -15,18 +16,17 @@ export function EventsCard(): ReactNode {
   const { zone, format } = useCampus();
   const now = useNow();
   const go = useGo();
-  const rows = useForPersona(query.data?.items)
-    .filter((event) => !isOver(event, zone, now))
-    .slice(0, MAX_ROWS)
-    .map((event) => (
-      <Row
-        key={event.id}
-        leading={<DateTile date={daysOf(event, zone).firstDay} />}
-        title={event.title}
-        detail={formatStartAndLocation(event, zone, format, now)}
-        onPress={() => go('Event', { id: event.id })}
-      />
-    ));
+  const upcomingEvents = query.data?.items.filter((event) => !isOver(event, zone, now)) ?? [];
+  const rows = selectHomeItems(upcomingEvents, usePersona(), MAX_ROWS).map((event) => (
+    <Row
+      key={event.id}
+      leading={<DateTile date={daysOf(event, zone).firstDay} />}
+      title={event.title}
+      lines={2}
+      detail={formatStartAndLocation(event, zone, format, now)}
+      onPress={() => go('Event', { id: event.id })}
+    />
+  ));
   return (
     <Card title="Events" icon={CalendarDays} onPress={() => go('Calendars')}>
       <Loaded query={query}>

@@ -42,7 +42,9 @@ export function useCalendar(
     const sports = new Set(games.map((game) => game.category).filter(Boolean));
     return { query: gamesQuery, events: games, categories: [...sports].sort() };
   }
-  const pages = needsServer ? filteredPages : syncedPages;
+  // The synced page holds no past events, so it can't replace a failed request for them.
+  const canFallBack = !!filteredPages.firstPage.error && !filteredPages.items && !startsInPast;
+  const pages = needsServer && !canFallBack ? filteredPages : syncedPages;
   return {
     query: pages.firstPage,
     events: pages.items,

@@ -1,8 +1,9 @@
+import { selectHomeItems } from '@campus/core/audience';
 import { listHeadlines } from '@campus/core/features/news/contract';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactNode } from 'react';
 import { usePublic } from '../../data';
-import { useForPersona } from '../../session';
+import { usePersona } from '../../session';
 import { Loaded, useGo } from '../../shell';
 import { Card, EmptyState } from '../../ui';
 import { HeadlineRow } from './headline-row';
@@ -11,7 +12,7 @@ const MAX_ROWS = 3;
 
 export function NewsCard(): ReactNode {
   const query = usePublic(listHeadlines, {});
-  const headlines = useForPersona(query.data?.items).slice(0, MAX_ROWS);
+  const headlines = selectHomeItems(query.data?.items ?? [], usePersona(), MAX_ROWS);
   const go = useGo();
   return (
     <Card title="News" icon={Newspaper} onPress={() => go('News')}>

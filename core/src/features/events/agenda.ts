@@ -23,9 +23,11 @@ export function buildAgenda<Event extends EventTimes>(
   return events
     .flatMap((event) => {
       const { firstDay, lastDay } = daysOf(event, zone);
-      if (range ? lastDay < range.from || firstDay > range.to : isOver(event, zone, now)) return [];
+      const isMultiDay = spansDays(event, zone);
+      const lastListedDay = isMultiDay ? lastDay : firstDay;
+      if (range ? lastListedDay < range.from || firstDay > range.to : isOver(event, zone, now)) return [];
       const day = firstDay < from ? from : firstDay;
-      const continues = firstDay < from && spansDays(event, zone);
+      const continues = firstDay < from && isMultiDay;
       return { day, event, order: `${day} ${Number(continues)} ${event.startsAt}` };
     })
     .sort((a, b) => Number(a.order > b.order) - Number(a.order < b.order));

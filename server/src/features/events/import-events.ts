@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { addDays, instantOf, isoInstant } from '@campus/core/campus-time';
 import { eventContent } from '@campus/core/features/events/content';
 import { type RawBuilder, sql } from 'kysely';
@@ -22,7 +23,11 @@ export const eventsImport = contentImport({
   type: eventContent,
   async *read(reading) {
     const { events } = await readCalendar(reading);
-    for (const event of events) yield { ...event, fields: { ...event.fields, buildingId: null } };
+    for (const event of events) {
+      yield { ...event, fields: { ...event.fields, buildingId: null } };
+      // Lets the server answer requests while a large feed is validated.
+      await setImmediate();
+    }
   },
   removable: yetToStart,
 });

@@ -14,4 +14,5 @@ export async function createNews(db: Kysely<unknown>): Promise<void> {
   await createContentTable(db, 'news');
   await createTitleIndex(db, 'news');
   await sql`create index on news (${sortable('publishedAt')} desc, id)`.execute(db);
+  await sql`create index on news ((fields ->> 'tag'), ${sortable('publishedAt')} desc, id)`.execute(db);
 }

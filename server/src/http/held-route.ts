@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import type { Endpoint, Output, ValidInput } from '@campus/core/api/endpoint';
@@ -8,6 +7,7 @@ import { negotiate } from '@fastify/accept-negotiator';
 import { LRUCache } from 'lru-cache';
 import type { TableName } from '../db/changes';
 import type { Hold } from '../db/hold';
+import { computeEtag, matchesEtag } from './etag';
 import type { Route } from './route';
 
 const INPUTS_HELD_PER_ROUTE = 200;
@@ -24,7 +24,7 @@ async function encode(endpoint: Endpoint, output: unknown, last: HeldReply | und
   const identity = Buffer.from(
     endpoint.produces ? (output as string | Uint8Array) : JSON.stringify(endpoint.output.parse(output)),
   );
-  const etag = `W/"${hash('sha1', identity, 'base64url')}"`;
+  const etag = computeEtag(identity);
   if (last?.etag === etag) return last;
   if (endpoint.produces?.startsWith('image/')) return { etag, identity };
   const [br, gzipped] = await Promise.all([
@@ -66,7 +66,7 @@ export function heldRoute<E extends Endpoint<'public'>>(
       const held = await replies.memo(JSON.stringify(input), { context: input })();
       if (held instanceof ApiError) throw held;
       reply.headers({ etag: held.etag, 'cache-control': 'public, no-cache', vary: 'accept-encoding' });
-      if (request.headers['if-none-match']?.includes(held.etag)) return reply.code(304).send();
+      if (matchesEtag(request, held.etag)) return reply.code(304).send();
       const encoding = held.br && negotiate(request.headers['accept-encoding'] ?? '', encodings);
       if (encoding) reply.header('content-encoding', encoding);
       reply.type(type);

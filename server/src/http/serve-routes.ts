@@ -4,6 +4,7 @@ import type { Flags } from '@campus/core/flags';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { notFound } from './errors';
+import { handleConditionalGet } from './etag';
 import { admit, type Gate } from './gate';
 import { readRawInput } from './raw-input';
 import type { Route } from './route';
@@ -53,6 +54,7 @@ export async function serveRoutes(
     http.route({
       method,
       url: path,
+      onSend: method === 'GET' && access !== 'public' ? [handleConditionalGet] : [],
       async handler(request, reply) {
         if (flag && !(await flags())[flag]) throw notFound();
         const caller = access === 'public' ? undefined : await admit(gate, request, access);

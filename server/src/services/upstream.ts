@@ -1,10 +1,10 @@
-import { once } from 'node:events';
 import type { Person } from '@campus/core/adapter';
 import { ApiError } from '@campus/core/api/errors';
 import type { Instant } from '@campus/core/campus-time';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import type { Viewer } from '../http/gate';
+import { rejectOnAbort } from './reject-on-abort';
 
 export const UPSTREAM_TIMEOUT_MS = 8000;
 const REUSE_MS = 30_000;
@@ -23,10 +23,9 @@ export function upstream<T>(
 
   async function askInTime(person: Person): Promise<T> {
     const signal = clock.timeout(UPSTREAM_TIMEOUT_MS);
-    // A campus's own module may ignore the signal.
-    const timedOut = once(signal, 'abort').then(() => Promise.reject(signal.reason as Error));
     try {
-      return await Promise.race([timedOut, ask(person, signal)]);
+      // A campus's own module may ignore the signal.
+      return await rejectOnAbort(ask(person, signal), signal);
     } catch (error) {
       answers.delete(person.universityId);
       log.warn({ err: error }, `the ${system} failed`);

@@ -1,3 +1,4 @@
+import { HOUR } from '@campus/core/campus-time';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { campusSystem } from '../../../app/src/device/native/campus-system';
@@ -30,6 +31,10 @@ const reminder = {
   at: 1_804_533_600_000,
 };
 const tapResponse = { notification: { request: { content: { data: { path: '/news/42' } } } } };
+const createPendingRequest = (identifier: string, dueInMs: number) => ({
+  identifier,
+  content: { data: { at: Date.now() + dueInMs } },
+});
 let notifications;
 
 beforeEach(() => {
@@ -45,18 +50,29 @@ test('schedules a notification for its instant, on its channel', async () => {
   await notifications.schedule([reminder]);
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'r1',
-    content: { title: 'Loop', body: 'Leaves in 10 min', sound: true, data: { path: '/shuttles' } },
+    content: {
+      title: 'Loop',
+      body: 'Leaves in 10 min',
+      sound: true,
+      data: { path: '/shuttles', at: reminder.at },
+    },
     trigger: { type: 'date', date: reminder.at, channelId: 'shuttles' },
   });
 });
 
 test('cancels only the pending notifications that are no longer listed', async () => {
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
-    { identifier: 'r1' },
-    { identifier: 'deleted' },
+    createPendingRequest('r1', HOUR),
+    createPendingRequest('deleted', HOUR),
   ]);
   await notifications.schedule([reminder]);
   expect(Notifications.cancelScheduledNotificationAsync.mock.calls).toEqual([['deleted']]);
+});
+
+test('keeps an inexact alarm that is due but not yet delivered', async () => {
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([createPendingRequest('late', -HOUR)]);
+  await notifications.schedule([]);
+  expect(Notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
 });
 
 test('shows an announcement immediately', async () => {

@@ -33,7 +33,7 @@ async function postNotifications(notices: readonly (Notice & { at?: number })[])
   for (const { id, channel: channelId, title, body, path, at } of notices) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { path } },
+      content: { title, body, sound: true, data: { path, at } },
       trigger:
         at === undefined
           ? { channelId }
@@ -79,8 +79,10 @@ export function createNotifications(): DeviceNotifications {
     },
     show: (notice) => postNotifications([notice]),
     async schedule(notices) {
-      for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-        if (!notices.some(({ id }) => id === identifier))
+      for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+        // An inexact alarm stays pending for a while after its time, when `notices` no longer lists it.
+        const isOverdue = Number(content.data?.at) <= Date.now();
+        if (!isOverdue && !notices.some(({ id }) => id === identifier))
           await Notifications.cancelScheduledNotificationAsync(identifier);
       }
       // Pending ones are posted again too: a force-stop drops Android's alarms, and a new grant makes them exact.

@@ -12,10 +12,7 @@ test('leave by: the class reminder fires at the time that Home shows', async ({ 
   await seedSchedule(campus);
   await setTime(campus, context, DURING_FIRST_CLASS);
   await openSignedIn(page, 'student');
-  const leaveBy = await button(
-    page,
-    /^Leave by 2:0\d\sPM, \d min walk from Roebling Engineering Hall/,
-  ).innerText();
+  const leaveBy = await button(page, /^Leave by 2:0\d\sPM, \d min walk from CS 240/).innerText();
   const expectedInstant = `2027-03-08T19:${/2:(\d\d)/.exec(leaveBy)![1]}:00.000Z`;
 
   await openTab(page, 'Schedule');

@@ -65,3 +65,17 @@ test('reports a deadline with an impossible UTC offset', async () => {
     { column: 'Offer deadline' },
   ]);
 });
+
+test.each([
+  ['20132.0', '20132'],
+  ['"20,132"', '20132'],
+  ['600.120', '600.120'],
+])('reads the section key %s as %s', async (cell, section) => {
+  expect((await previewRow(`U1,202710,${cell}`)).records).toMatchObject([{ section }]);
+});
+
+test('reports an id that a spreadsheet rounded to scientific notation', async () => {
+  expect((await previewRow('1.23457E+11,202710,101')).problems).toMatchObject([
+    { cause: expect.stringContaining('lost digits') },
+  ]);
+});

@@ -52,6 +52,7 @@ export function ClosureForm(): ReactNode {
   return (
     <Panel title="Cancel all classes">
       <Form
+        key={today}
         defaultValues={defaultValues}
         resolver={schemaResolver(academicCalendarContent.fields)}
         onSubmit={(values: unknown) => setPendingClosure(academicCalendarContent.fields.parse(values))}

@@ -1,10 +1,16 @@
-import { dateAt, type IsoDate } from '@campus/core/campus-time';
-import { useState } from 'react';
+import { dateAt, type IsoDate, MINUTE } from '@campus/core/campus-time';
+import { useQuery } from '@tanstack/react-query';
 import { useCampus } from '../../data/use-campus';
 
-/** Returns the campus date at the time the component mounted. */
+/** Returns the campus date, which advances in a tab that is left open overnight. */
 export function useToday(): IsoDate {
   const { zone } = useCampus();
-  const [today] = useState(() => dateAt(zone, Date.now()));
-  return today;
+  const getToday = (): IsoDate => dateAt(zone, Date.now());
+  return useQuery({
+    queryKey: ['today'],
+    queryFn: getToday,
+    initialData: getToday,
+    refetchInterval: MINUTE,
+    refetchOnWindowFocus: 'always',
+  }).data;
 }

@@ -8,6 +8,7 @@ import { date } from '../../../imports/table/date-cells';
 import { readTable } from '../../../imports/table/read-table';
 import { announceClosures } from '../announce-closures';
 import { weekdays } from './class-cells';
+import { sectionColumns } from './section-columns';
 
 const weekday: CellReader<number> = (cell) => {
   const [day, another] = weekdays(cell);
@@ -29,7 +30,7 @@ const columns = {
   name: required(['Name', 'Title', 'Reason', 'Description'], text, 'Spring 2027'),
   startDate: required(['Start date', 'First day', 'Date', 'Start', 'From'], date, '2027-01-19'),
   endDate: optional(['End date', 'Last day', 'End', 'To'], date, '2027-05-04'),
-  term: optional(['Term', 'Term code', 'Code'], text, '202710'),
+  term: optional(['Term', 'Term code', 'Code'], sectionColumns.term.read, '202710'),
   followsWeekday: optional(['Follows', 'Follows weekday', 'Timetable', 'Weekday'], weekday),
 };
 

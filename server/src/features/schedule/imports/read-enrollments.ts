@@ -9,7 +9,7 @@ import { type DateAndTime, dateAndTime } from '../../../imports/table/date-cells
 import { readTableBatches } from '../../../imports/table/read-table';
 import { zoneNamed } from '../../../zones';
 import type { SectionKey } from '../tables';
-import { sectionColumns, textUpTo } from './section-columns';
+import { createKeyReader, sectionColumns } from './section-columns';
 
 const LAST_POSITION = 99_999;
 
@@ -32,7 +32,7 @@ const readDeadline: CellReader<DateAndTime> = (cell, dateOrder) => {
 export const enrollmentColumns = {
   universityId: required(
     ['University ID', 'Student ID', 'Person ID', 'EMPLID', 'Banner ID', 'User ID', 'ID'],
-    textUpTo(200),
+    createKeyReader(200),
     'U1234567',
   ),
   ...sectionColumns,

@@ -10,6 +10,7 @@ import { databaseUrl, ensureDatabase } from './postgres';
 import { seedSampleCampus } from './sample-campus/seed';
 import { createSampleServer, sampleCampusFolder } from './sample-server';
 import { printingMailer } from './stand-ins/mailer';
+import { mountSampleNewsSite } from './stand-ins/news-site';
 
 // Often enough that a game is always open for check-in.
 const RESEED_INTERVAL_MS = 30 * 60_000;
@@ -21,6 +22,7 @@ async function start(): Promise<void> {
   const database = openDatabase(DATABASE_URL);
   const settings = readEnvironment(serverSettings, {
     LOG_LEVEL: 'warn',
+    FEED_ALLOWED_HOSTS: 'localhost',
     ...process.env,
     DATABASE_URL,
     PORT,
@@ -36,6 +38,7 @@ async function start(): Promise<void> {
     process.env.SIGN_ON === 'saml' ? 'saml' : 'oidc',
   );
   serveLivePages(http);
+  await mountSampleNewsSite({ http, context });
   await seedSampleCampus(context);
   await http.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
     throw new SetupError(`${error.message}\nChoose another port, such as: PORT=3001 npm run dev`);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { seedBalance } from '../scenarios/billing';
-import { publishArticle, seedGuestHome } from '../scenarios/home';
-import { button, card, openAsGuest, openSignedIn, refresh } from '../support/app';
+import { seedGuestHome } from '../scenarios/home';
+import { button, card, openAsGuest, openSignedIn, openTab, screenTitle } from '../support/app';
 import { expect, test } from '../support/browser-test';
 
 const getCardTitles = (page: Page) => page.getByRole('region').getByRole('heading', { level: 2 });
@@ -16,14 +16,14 @@ test("check 1: a guest's Home shows news and event cards, and no Billing", async
   await expect(page.getByText('Billing')).toHaveCount(0);
 });
 
-test('Refresh shows what was published since Home opened', async ({ page, campus }) => {
-  const { articleTitle } = await seedGuestHome(campus);
+test('pressing the current tab scrolls Home to the top', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 400 });
   await openAsGuest(page);
-  await expect(card(page, 'News')).toContainText(articleTitle);
+  await button(page, 'Edit Home').scrollIntoViewIfNeeded();
+  await expect(screenTitle(page)).not.toBeInViewport();
 
-  await publishArticle(campus, 'Observatory reopens');
-  await refresh(page);
-  await expect(card(page, 'News')).toContainText('Observatory reopens');
+  await openTab(page, 'Home');
+  await expect(screenTitle(page)).toBeInViewport();
 });
 
 test('a card whose request hangs does not block the others', async ({ page, campus }) => {

@@ -96,6 +96,7 @@ test.describe('the installed app', () => {
   }) => {
     const { articleTitle } = await seedGuestHome(campus);
     await openAsGuest(page);
+    await expect.poll(() => readStore(page, 'shared')).toContain(articleTitle);
     await waitUntilInstalled(page);
     await context.setOffline(true);
     await page.reload();

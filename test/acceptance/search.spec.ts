@@ -7,6 +7,7 @@ import {
   expectAccessible,
   expectFitsLargeText,
   openAsGuest,
+  readStore,
   screenTitle,
   waitUntilInstalled,
 } from '../support/app';
@@ -56,6 +57,8 @@ test.describe('in the installed app', () => {
     page,
     context,
   }) => {
+    for (const title of Object.values(offlineHitsByGroup))
+      await expect.poll(() => readStore(page, 'shared')).toContain(title);
     await waitUntilInstalled(page);
     await context.setOffline(true);
     await page.reload();

@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { seedGuestHome } from '../scenarios/home';
-import { button, card, expectAccessible, expectFitsLargeText, screenTitle, tabTo } from '../support/app';
+import {
+  button,
+  card,
+  expectAccessible,
+  expectFitsLargeText,
+  openAsGuest,
+  screenTitle,
+  tabTo,
+} from '../support/app';
 import { expect, test } from '../support/browser-test';
 
 async function auditScreen(page: Page) {
@@ -54,4 +62,19 @@ test('by keyboard alone, focus enters a pushed screen and returns to the control
   await tabTo(button(page, 'Back'));
   await page.keyboard.press('Enter');
   await expect(button(page, 'Edit Home')).toBeFocused();
+});
+
+test('a sheet fades in unless motion is reduced', async ({ page }) => {
+  await openAsGuest(page, '/events');
+  await button(page, 'Dates').click();
+  const isSheetAnimated = () =>
+    page
+      .locator('div:has([role="dialog"])')
+      .evaluateAll((ancestors) =>
+        ancestors.some((element) => getComputedStyle(element).animationName !== 'none'),
+      );
+  await expect.poll(isSheetAnimated).toBe(true);
+
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await expect.poll(isSheetAnimated).toBe(false);
 });

@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App, type AppProps } from '../../app/src/app';
 import { observable } from '../../app/src/data/observable';
 import { useObservable } from '../../app/src/data/use-runtime';
@@ -15,7 +15,7 @@ export function DevApp({ device, ...props }: AppProps): ReactNode {
   const mode = useObservable(locationMode);
   const [isSwitchVisible, setSwitchVisible] = useState(true);
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <View style={styles.app}>
         <App {...props} device={simulatedDevice} />
       </View>

@@ -38,7 +38,10 @@ test('check 11: sign-out clears the Courses and Billing caches, and Home shows g
   await expect(card(page, 'News')).toBeVisible();
 });
 
-test('a reply that arrives after sign-out is not stored', async ({ page }) => {
+test('a reply that arrives after sign-out is not stored', async ({ page, campus }) => {
+  // A new balance makes the reply a full one, not a 304.
+  await seedBalance(campus, 500);
+  campus.clock.advance(60_000);
   const heldReply = new Promise<() => Promise<void>>((resolve) => {
     void page.route('**/me/billing', async (route) => {
       const response = await route.fetch();

@@ -50,12 +50,13 @@ export function Navigator(): ReactNode {
   const { serverUrl } = useDevice();
   const { shortName } = useCampus().campus;
   const [router] = useState(() => createRouter(features, serverUrl));
+  const { container, linking } = router;
   const [ready, setReady] = useState(false);
   return (
     <RouterContext value={router}>
       <NavigationContainer
-        ref={router.container}
-        linking={router.linking}
+        ref={container}
+        linking={linking}
         theme={useNavigationTheme()}
         documentTitle={{ formatter: (options) => [options?.title, shortName].filter(Boolean).join(' · ') }}
         onReady={() => setReady(true)}

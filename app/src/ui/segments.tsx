@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChoiceProps } from './choice';
 import { Tappable } from './tappable';
-import { Text } from './text';
+import { scaleWithText, Text } from './text';
 import { radius, space, TOUCH_TARGET, useTheme } from './theme';
+
+// With large text, segments wrap onto another line instead of breaking their words.
+const MIN_SEGMENT_WIDTH = 80;
 
 export function Segments<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactNode {
   const { colors, dark } = useTheme();
@@ -20,7 +23,7 @@ export function Segments<T>({ label, options, value, onChange }: ChoiceProps<T>)
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              { borderColor: colors.fill },
+              { borderColor: colors.fill, flexBasis: scaleWithText(MIN_SEGMENT_WIDTH) },
               chosen && { backgroundColor: selectedColor },
             ]}
           >
@@ -35,9 +38,9 @@ export function Segments<T>({ label, options, value, onChange }: ChoiceProps<T>)
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.control },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
     padding: space.xs,

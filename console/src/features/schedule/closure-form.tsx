@@ -24,7 +24,7 @@ function DayShortcuts({ today }: { today: IsoDate }): ReactNode {
       size="small"
       value={startDate}
       onChange={(_event, date: IsoDate | null) => date && setValue('startDate', date)}
-      sx={{ mb: 2, '& button': { px: 2.5, textTransform: 'none' } }}
+      sx={{ mb: 2, flexWrap: 'wrap', '& button': { px: 2.5, textTransform: 'none' } }}
     >
       <ToggleButton value={today}>Today</ToggleButton>
       <ToggleButton value={addDays(today, 1)}>Tomorrow</ToggleButton>

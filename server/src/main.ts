@@ -5,7 +5,6 @@ import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { features } from './features';
 import { serveBuiltPages } from './http/built-pages';
-import { createMetricsServer } from './http/metrics';
 import { runJobs } from './jobs/jobs';
 import { createServer } from './server';
 import { systemClock as clock } from './services/clock';
@@ -31,6 +30,7 @@ async function start(): Promise<void> {
     mailer: mailerFromSettings(process.env),
   });
   if (settings.METRICS_PORT) {
+    const { createMetricsServer } = await import('./http/metrics');
     await createMetricsServer(http, database.pool).listen({
       host: settings.METRICS_HOST,
       port: settings.METRICS_PORT,

@@ -81,7 +81,7 @@ test("a running server serves the map command's output after a minute", async ()
 
   const xml = createOsmXml({ nodeIds: [1, 2], tags: { highway: 'footway', name: 'Elm Walk' } });
   await withFile('campus.osm', xml, ({ path }) =>
-    promisify(execFile)(process.execPath, ['--import', 'tsx', 'server/src/cli/main.ts', 'map', path], {
+    promisify(execFile)(process.execPath, ['server/run-cli.js', 'map', path], {
       env,
     }),
   );

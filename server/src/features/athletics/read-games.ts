@@ -3,7 +3,6 @@ import { type GameFields, RESULT_LENGTH } from '@campus/core/features/athletics/
 import { type EventFields, eventTextLimits } from '@campus/core/features/events/fields';
 import type { SourceRecord } from '../../imports/content-import';
 import type { Reading } from '../../imports/reading';
-import { readCalendar } from '../events/icalendar/read-calendar';
 import { schoolName } from './school-name';
 
 // Sidearm Sports writes "[W] School Sport vs Opponent- Promotion", with two spaces in place of "vs" before a
@@ -57,6 +56,7 @@ function readGame(event: EventFields, school: string): GameFields {
 }
 
 export async function* readGames(reading: Reading): AsyncIterable<SourceRecord<GameFields>> {
+  const { readCalendar } = await import('../events/icalendar/read-calendar');
   const { name, events } = await readCalendar(reading);
   const school = schoolName(
     name,

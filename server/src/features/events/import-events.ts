@@ -4,7 +4,6 @@ import { eventContent } from '@campus/core/features/events/content';
 import { type RawBuilder, sql } from 'kysely';
 import { contentImport } from '../../imports/content-import';
 import type { Importing } from '../../imports/import-kind';
-import { readCalendar } from './icalendar/read-calendar';
 
 /** Calendars drop an event once it has begun, and a reading of some days says nothing about the others. */
 export function yetToStart({ reading: { now, from, to }, campus: { zone } }: Importing): RawBuilder<unknown> {
@@ -22,6 +21,7 @@ export const eventsImport = contentImport({
   sourcePerFile: true,
   type: eventContent,
   async *read(reading) {
+    const { readCalendar } = await import('./icalendar/read-calendar');
     const { events } = await readCalendar(reading);
     for (const event of events) {
       yield { ...event, fields: { ...event.fields, buildingId: null } };

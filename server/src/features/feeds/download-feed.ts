@@ -1,11 +1,10 @@
 import { hash } from 'node:crypto';
 import { STATUS_CODES } from 'node:http';
 import { feedPolicies } from '@campus/core/features/feeds/kinds';
-import { fetch, type Response } from 'undici';
+import type { Response } from 'undici';
 import type { Context } from '../../context';
 import { MEGABYTE } from '../../imports/file-text';
 import { ImportRefused } from '../../imports/reading';
-import { createPublicAgent } from './public-network';
 import type { FeedRow } from './tables';
 
 export const DOWNLOAD_TIMEOUT_MS = 60_000;
@@ -56,6 +55,8 @@ export async function downloadFeed(
   { kind, url }: Pick<FeedRow, 'kind' | 'url'>,
   validators?: Validators,
 ): Promise<Download | null> {
+  const { fetch } = await import('undici');
+  const { createPublicAgent } = await import('./public-network');
   const dispatcher = createPublicAgent(settings.FEED_ALLOWED_HOSTS);
   const signal = clock.timeout(DOWNLOAD_TIMEOUT_MS);
   const headers = {

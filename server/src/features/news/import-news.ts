@@ -5,8 +5,7 @@ import { contentImport, type SourceRecord } from '../../imports/content-import';
 import { readText } from '../../imports/file-text';
 import type { Reading } from '../../imports/reading';
 import { zoneNamed } from '../../zones';
-import { articleFieldsOf } from './article-fields';
-import { type FeedItem, type NewsFeed, parseNewsFeed } from './feed-items';
+import type { FeedItem, NewsFeed } from './feed-items';
 
 const MAX_MEGABYTES = 32;
 
@@ -24,6 +23,8 @@ function itemLines(text: string): number[] {
 }
 
 async function* readNews(reading: Reading): AsyncIterable<SourceRecord<ArticleFields>> {
+  const { parseNewsFeed } = await import('./feed-items');
+  const { articleFieldsOf } = await import('./article-fields');
   const text = (await readText(reading.file, MAX_MEGABYTES)).replaceAll('\0', '');
   const feed = parseNewsFeed(text, reading.file.name);
   const lines = itemLines(text);

@@ -1,5 +1,7 @@
+import { DAY } from '@campus/core/campus-time';
 import { buildingContent } from '@campus/core/features/buildings/content';
 import { createAliasEndpoints, listFindings } from '@campus/core/features/data-health/contract';
+import { addFeed } from '@campus/core/features/feeds/contract';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { sampleAccounts } from '../../dev/sample-campus/accounts';
@@ -8,6 +10,7 @@ import { campusWith, test } from '../support/api-test';
 import type { TestCampus } from '../support/campus';
 import { startMailServer } from '../support/mail-server';
 import { type Account, editorFor } from '../support/sign-in';
+import { startFeedSite } from './feeds/feed-site';
 
 async function listFindingTitles(campus: TestCampus, account: Account) {
   const editor = await campus.signIn(account);
@@ -47,6 +50,28 @@ test("a finding is visible only to its area's editors and to those who can add i
   expect(await listFindingTitles(campus, editorFor('events'))).toContain('Harlo Libary');
   expect(await listFindingTitles(campus, editorFor('places'))).toContain('Harlo Libary');
   expect(await listFindingTitles(campus, editorFor('news'))).not.toContain('Harlo Libary');
+});
+
+test('editors get one mail about a feed that keeps failing', async () => {
+  const mailServer = await startMailServer();
+  onTestFinished(mailServer.close);
+  const campus = await campusWith({
+    services: { mailer: mailServer.mailer },
+    env: { FEED_ALLOWED_HOSTS: '127.0.0.1' },
+  });
+  const editor = await campus.signIn('editor');
+  const site = await startFeedSite();
+  await editor(addFeed, { kind: 'events', name: 'Campus calendar', url: site.url });
+
+  site.reply = 'Down for maintenance';
+  for (let dayIndex = 0; dayIndex < 6; dayIndex++) {
+    campus.clock.advance(DAY);
+    await campus.runJob('sync_feeds');
+    await campus.runJob('mail_urgent_findings');
+  }
+  expect(mailServer.received).toEqual([
+    { to: [sampleAccounts.editor.email], message: expect.stringContaining('failing: Campus calendar') },
+  ]);
 });
 
 describe('mail about a timetable that is about to run out', () => {

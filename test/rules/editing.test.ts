@@ -1,5 +1,6 @@
 import { fieldLabel, formatField } from '@campus/core/content/field-text';
 import { rankCandidates } from '@campus/core/features/data-health/rank-candidates';
+import { newsContent } from '@campus/core/features/news/content';
 import { assignHeader, getInitialMapping } from '@campus/core/features/uploads/column-mapping';
 import { describe, expect, test } from 'vitest';
 
@@ -30,6 +31,14 @@ test('fieldLabel replaces technical abbreviations', () => {
     'Season',
     'Grant amount',
   ]);
+});
+
+test.each([
+  { imageUrl: '/media/abc', isValid: false },
+  { imageUrl: 'https://example.edu/comet.jpg', isValid: true },
+])('an article with $imageUrl and no alt text has validity $isValid', ({ imageUrl, isValid }) => {
+  const fields = { title: 'Comet', publishedAt: '2027-03-08T14:00:00Z', imageUrl };
+  expect(newsContent.fields.safeParse(fields).success).toBe(isValid);
 });
 
 describe('column mapping', () => {

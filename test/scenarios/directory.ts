@@ -1,3 +1,4 @@
+import { searchDirectory } from '@campus/core/features/directory/contract';
 import type { TestCampus } from '../support/campus';
 
 export async function seedContact(campus: TestCampus) {
@@ -12,4 +13,6 @@ export async function seedContact(campus: TestCampus) {
     'Name,Title,Department,Phone,Email,Office,Affiliation\n' +
       'Anna Müller,Professor,Physics,(607) 555-0100 ext. 214,anna@wrenfield.example,SCI 214,faculty\n',
   );
+  const { items } = await campus.guest(searchDirectory, { q: 'Anna Müller' });
+  return items[0]!;
 }

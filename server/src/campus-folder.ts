@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { campusFormat, type CampusFormat } from '@campus/core/campus-format';
 import type { Instant, Zone } from '@campus/core/campus-time';
 import { type CampusProfile, campusProfile } from '@campus/core/features/config/contract';
 import * as z from 'zod/mini';
@@ -47,6 +48,7 @@ export interface Campus {
   folder: string;
   profile: CampusProfile;
   zone: Zone;
+  format: CampusFormat;
   phoneApp: z.infer<typeof phoneApp> | undefined;
 }
 
@@ -63,5 +65,6 @@ async function readJson(path: string): Promise<unknown> {
 export async function readCampus(folder: string, now: Instant): Promise<Campus> {
   const path = join(folder, 'campus.json');
   const { timeZone, phoneApp, ...profile } = checkSetup(path, campusFile, await readJson(path));
-  return { folder, profile, phoneApp, zone: zoneNamed(timeZone, now, profile.locale) };
+  const zone = zoneNamed(timeZone, now, profile.locale);
+  return { folder, profile, phoneApp, zone, format: campusFormat(zone, profile.locale, profile.currency) };
 }

@@ -3,7 +3,7 @@ import { announcementContent } from '@campus/core/features/announcements/content
 import { getAnnouncements, getMyAnnouncements } from '@campus/core/features/announcements/contract';
 import { editingEndpoints } from '@campus/core/features/editing/contract';
 import { expect } from 'vitest';
-import { seedPersonalAnnouncement } from '../scenarios/announcements';
+import { seedAnnouncement, seedPersonalAnnouncement } from '../scenarios/announcements';
 import { test } from '../support/api-test';
 
 const { create } = editingEndpoints(announcementContent);
@@ -65,4 +65,12 @@ test('personal announcements are erased after 30 days', async ({ campus }) => {
   expect(await campus.db.selectFrom('personalAnnouncements').select('title').execute()).toEqual([
     { title: 'Recent' },
   ]);
+});
+
+test('an alumni-only announcement is served only while alumniPersona is on', async ({ campus }) => {
+  await seedAnnouncement(campus, 'Reunion', { audiences: ['alumni'] });
+  expect((await campus.guest(getAnnouncements, {})).items).toEqual([]);
+
+  await campus.setFlag('alumniPersona', true);
+  expect((await campus.guest(getAnnouncements, {})).items).toMatchObject([{ title: 'Reunion' }]);
 });

@@ -117,3 +117,29 @@ test('an alumni-only event is served only while alumniPersona is on', async ({ c
   await campus.setFlag('alumniPersona', true);
   expect(await campus.guest(getEvent, { id })).toMatchObject({ title: 'Reunion' });
 });
+
+test('an event that has started is withdrawn once it is marked private', async ({ campus }) => {
+  const times = { DTSTART: '20270301T090000', DTEND: '20270331T170000' };
+  await importEvents(campus, buildEvent('Exhibit', times), buildEvent('Lecture'));
+  await importEvents(campus, buildEvent('Exhibit', { ...times, CLASS: 'PRIVATE' }), buildEvent('Lecture'));
+  expect(getTitles(await campus.guest(listEvents, {}))).toEqual(['Lecture']);
+});
+
+test('an invalid series does not keep an event published once it is marked private', async ({ campus }) => {
+  await importEvents(campus, buildEvent('Interview'), buildEvent('Lecture'));
+  await importEvents(
+    campus,
+    buildEvent('Interview', { CLASS: 'PRIVATE' }),
+    buildEvent('Lecture'),
+    buildEvent('Yoga', { DTSTART: 'soon', RRULE: 'FREQ=WEEKLY' }),
+  );
+  expect(getTitles(await campus.guest(listEvents, {}))).toEqual(['Lecture']);
+});
+
+test('an invalid entry that shares its UID does not delete its event', async ({ campus }) => {
+  const importDates = (...starts: string[]) =>
+    importEvents(campus, ...starts.map((DTSTART) => buildEvent('Play', { DTSTART })));
+  await importDates('20270310T190000', '20270311T190000', '20270312T190000');
+  await importDates('20270310T190000', '20270311T190000', 'Friday');
+  expect((await campus.guest(listEvents, {})).items).toHaveLength(3);
+});

@@ -71,6 +71,23 @@ describe('recurrence', () => {
     ]);
   });
 
+  test('a THISANDFUTURE move across a clock change keeps the time of day', async () => {
+    const override = buildEvent('Trivia', {
+      'RECURRENCE-ID;RANGE=THISANDFUTURE': '20270310T190000',
+      DTSTART: '20270315T190000',
+    });
+    expect(await readStartTimes(weekly, override)).toEqual([
+      '2027-03-15T23:00',
+      '2027-03-22T23:00',
+      '2027-03-29T23:00',
+    ]);
+  });
+
+  test('a moved occurrence of a private series is private too', async () => {
+    const override = buildEvent('Trivia', { 'RECURRENCE-ID': '20270317T190000', DTSTART: '20270318T120000' });
+    expect(await readStartTimes({ ...weekly, CLASS: 'PRIVATE' }, override)).toEqual([]);
+  });
+
   test('a monthly series on the 31st skips shorter months', async () => {
     const series = buildEvent('Deadline', {
       DTSTART: '20260131T100000',

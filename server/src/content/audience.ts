@@ -4,7 +4,7 @@ import type { Flags } from '@campus/core/flags';
 import { type RawBuilder, sql } from 'kysely';
 
 /** What is meant for alumni alone is not served while their persona is off. */
-export function hasAudience({ alumniPersona }: Flags): RawBuilder<unknown> {
+export function hasAudience({ alumniPersona }: Flags): RawBuilder<boolean> {
   return alumniPersona ? sql`true` : sql`fields -> 'audiences' is distinct from '["alumni"]'`;
 }
 

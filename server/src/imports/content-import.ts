@@ -21,18 +21,22 @@ export interface SourceRecord<Fields> {
 
 interface ContentImport<Fields extends object> extends Omit<ImportKind, 'preview' | 'store'> {
   type: ContentType<ContentName, Fields>;
-  read: (reading: Reading) => AsyncIterable<SourceRecord<NoInfer<Fields>>>;
+  read: (reading: Reading) => AsyncIterable<SourceRecord<NoInfer<Fields>>> | SourceRecord<NoInfer<Fields>>[];
+  /** Maps a record's key to its id. The default is `contentId`. */
+  getId?: (key: string) => string;
+  /** The source supplies a record's values only while no other source lists it. */
+  isFallback?: boolean;
   /** Which of the source's rows go when a file no longer lists them. By default, all do. */
   removable?: (importing: Importing) => RawBuilder<unknown>;
 }
 
 async function* validRecords<Fields extends object>(
-  { type, read }: ContentImport<Fields>,
+  { type, read, getId = contentId }: ContentImport<Fields>,
   reading: Reading,
 ): AsyncIterable<{ id: string; fields: Fields }> {
   const seen = new Set<string>();
   for await (const { key, line, fields } of read(reading)) {
-    const id = contentId(key);
+    const id = getId(key);
     const { data, error } = type.fields.safeParse(fields);
     for (const { path, message } of error?.issues ?? [])
       reading.report({ key, line, column: path.join('.'), cause: message });
@@ -44,7 +48,7 @@ async function* validRecords<Fields extends object>(
   }
 }
 
-/** Warns of records in `incoming` whose values an editor's change or a feed overrides. */
+/** Warns of records in `incoming` whose values an editor's change or another source overrides. */
 async function reportOverriddenRecords(type: ContentType, { db, reading }: Importing): Promise<void> {
   const { rows } = await sql<{ count: number; example: string }>`
     select count(*), min(fields ->> ${type.searchFields[0]}) as example
@@ -55,7 +59,7 @@ async function reportOverriddenRecords(type: ContentType, { db, reading }: Impor
   const subject = count === 1 ? `"${example}"` : `"${example}" and ${count - 1} more`;
   reading.report({
     advisory: true,
-    cause: `${subject} will still differ from this file: values from an editor or a feed are kept.`,
+    cause: `${subject} will still differ from this file: values from an editor or another source are kept.`,
   });
 }
 
@@ -64,6 +68,7 @@ async function storeRecords<Fields extends object>(
   importing: Importing,
 ): Promise<ImportChanges> {
   const { db, client, reading, source, actor } = importing;
+  const { getId = contentId, isFallback = false } = definition;
   const table = sql.table(definition.type.name);
   const now = new Date(reading.now);
   const newVersion = sql`version = version + 1, updated_at = ${now}, updated_by = ${actor}`;
@@ -76,8 +81,10 @@ async function storeRecords<Fields extends object>(
   };
 
   let listed = 0;
+  const withheldIds: string[] = [];
+  const records = validRecords(definition, { ...reading, withhold: (key) => withheldIds.push(getId(key)) });
   await sql`create temporary table incoming (id text collate "C", record jsonb) on commit drop`.execute(db);
-  await copyRows(client, 'incoming', validRecords(definition, reading), ({ id, fields }) => {
+  await copyRows(client, 'incoming', records, ({ id, fields }) => {
     listed += 1;
     return [id, JSON.stringify(fields)];
   });
@@ -87,7 +94,7 @@ async function storeRecords<Fields extends object>(
 
   // A record follows its first source. A new source, such as a renamed file, replaces any but a feed there.
   await sql`
-    update ${table} set sources = case when starts_with(sources[1], ${FEED_SOURCE_PREFIX})
+    update ${table} set sources = case when ${isFallback} or starts_with(sources[1], ${FEED_SOURCE_PREFIX})
       then array_append(sources, ${source}) else array_prepend(${source}, sources) end
     from incoming where incoming.id = ${table}.id and ${source} <> all(sources)
   `.execute(db);
@@ -103,11 +110,15 @@ async function storeRecords<Fields extends object>(
 
   const unlisted = sql`${!importing.hasUnknownRow()} and ${source} = any(sources)
     and (${definition.removable?.(importing) ?? sql`true`})
-    and id <> all(${[...importing.keptKeys].map(contentId)})
+    and id <> all(${[...importing.keptKeys].map(getId)})
     and not exists (select from incoming where incoming.id = ${table}.id)`;
+  // A private record is removed even if the file has bad rows, or another source still lists it.
   const removed = await tally(sql`
-    update ${table} set deleted_by = 'source', ${newVersion}
-    where ${unlisted} and cardinality(sources) = 1 and deleted_by is null
+    update ${table} set deleted_by = 'source', sources = '{}', ${newVersion}
+    where deleted_by is null and id in (
+      select id from ${table} where ${unlisted} and cardinality(sources) = 1
+      union select id from ${table} where id = any(${withheldIds}) and sources <> '{}'
+    )
   `);
   await sql`update ${table} set sources = array_remove(sources, ${source}) where ${unlisted}`.execute(db);
   if (importing.dryRun) await reportOverriddenRecords(definition.type, importing);

@@ -38,6 +38,8 @@ export interface Reading extends ReadOptions {
   report: (problem: Problem) => void;
   /** Tells how many rows have been read so far. */
   progress: (rows: number) => void;
+  /** Reports the key of a record that the file marks private, so that a stored copy is withdrawn. */
+  withhold?: (key: string) => void;
 }
 
 /** The whole file is refused. The message names the cause and how to mend it. */

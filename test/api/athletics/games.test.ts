@@ -97,3 +97,12 @@ test('data health reports home games with no venue, once for each location', asy
     { alias: { type: 'venues', text: 'West Courts' } },
   ]);
 });
+
+test('an alumni-only game is served only while alumniPersona is on', async ({ campus }) => {
+  const id = await seedGame(campus, { audiences: ['alumni'] });
+  expect((await campus.guest(listGames, {})).items).toEqual([]);
+  await expect(campus.guest(getGame, { id })).rejects.toMatchObject({ code: 'not_found' });
+
+  await campus.setFlag('alumniPersona', true);
+  expect((await campus.guest(listGames, {})).items).toMatchObject([{ id }]);
+});

@@ -5,8 +5,14 @@ import { timetableFindings } from '@campus/server/features/shuttles/findings';
 import { expect } from 'vitest';
 import { seedTimetable } from '../../scenarios/shuttles';
 import { test } from '../../support/api-test';
-import { buildFeed, joinLines, zipFeed } from '../../support/gtfs';
+import { buildFeed, CALENDAR_HEADER, joinLines, zipFeed } from '../../support/gtfs';
 import { editorFor } from '../../support/sign-in';
+
+const APRIL_FEED = zipFeed(
+  buildFeed(['14:30'], {
+    'calendar.txt': joinLines(CALENDAR_HEADER, 'daily,1,1,1,1,1,1,1,20270401,20271231'),
+  }),
+);
 
 test('the timetable covers yesterday to a week ahead, and advances with the date', async ({ campus }) => {
   await seedTimetable(campus);
@@ -92,5 +98,17 @@ test('editors are warned from 14 days before the timetable ends', async ({ campu
   campus.clock.advance(DAY);
   expect(await timetableFindings(campus.context)).toMatchObject([
     { title: 'The shuttle timetable runs out on Dec 31, 2027' },
+  ]);
+});
+
+test('importing a timetable that has not started warns of the days without buses', async ({ campus }) => {
+  const { problems } = await campus.import('shuttles', 'april.zip', APRIL_FEED, { dryRun: true });
+  expect(problems).toMatchObject([{ advisory: true, cause: expect.stringContaining('Apr 1, 2027') }]);
+});
+
+test('a timetable that has not started is a finding', async ({ campus }) => {
+  await campus.import('shuttles', 'april.zip', APRIL_FEED);
+  expect(await timetableFindings(campus.context)).toMatchObject([
+    { title: "The shuttle timetable doesn't start until Apr 1, 2027" },
   ]);
 });

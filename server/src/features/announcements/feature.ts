@@ -10,8 +10,8 @@ export const announcements: Feature = {
   migrations: { '0400-announcements': { up: createAnnouncements } },
   content: [{ type: announcementContent }],
   routes: (context) => [
-    heldRoute(context, getAnnouncements, ['announcements'], async (_input, now) => ({
-      items: await readPublicAnnouncements(context.db, now),
+    heldRoute(context, getAnnouncements, ['announcements', 'flags'], async (_input, now) => ({
+      items: await readPublicAnnouncements(context, now),
     })),
     route(getMyAnnouncements, async ({ viewer }) => ({
       items: await readPersonalAnnouncements(context, viewer),

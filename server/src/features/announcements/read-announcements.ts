@@ -2,25 +2,26 @@ import { DAY, type Instant } from '@campus/core/campus-time';
 import { type Announcement, ANNOUNCEMENT_DAYS } from '@campus/core/features/announcements/contract';
 import { flagNames } from '@campus/core/flags';
 import { sql } from 'kysely';
+import { hasAudience } from '../../content/audience';
 import { contentId, isLive } from '../../content/content-table';
 import type { Context } from '../../context';
-import type { Db } from '../../db/database';
 import type { Viewer } from '../../http/gate';
 
-const MOST_LISTED = 50;
+const MAX_ANNOUNCEMENTS = 50;
 
 export const oldestListed = (now: Instant): Date => new Date(now - ANNOUNCEMENT_DAYS * DAY);
 
-export async function readPublicAnnouncements(db: Db, now: Instant): Promise<Announcement[]> {
+export async function readPublicAnnouncements({ db, flags }: Context, now: Instant): Promise<Announcement[]> {
   const publishedAt = sql<Date>`coalesce(publish_at, updated_at)`;
   const rows = await db
     .selectFrom('announcements')
     .select(['id', 'fields', publishedAt.as('at')])
     .where(isLive('announcements', now))
+    .where(hasAudience(await flags()))
     .where(publishedAt, '>', oldestListed(now))
     .orderBy('at', 'desc')
     .orderBy('id')
-    .limit(MOST_LISTED)
+    .limit(MAX_ANNOUNCEMENTS)
     .execute();
   return rows.map(({ id, fields, at }) => ({ id, ...fields, publishedAt: at.toISOString() }));
 }
@@ -39,7 +40,7 @@ export async function readPersonalAnnouncements(
     .where(sql<boolean>`(flag is null or flag = any(${flagNames.filter((name) => isOn[name])}))`)
     .orderBy('publishedAt', 'desc')
     .orderBy('key')
-    .limit(MOST_LISTED)
+    .limit(MAX_ANNOUNCEMENTS)
     .execute();
   return rows.map(({ key, publishedAt, ...message }) => ({
     ...message,

@@ -2,17 +2,19 @@ import { DAY, type Instant, isoInstant } from '@campus/core/campus-time';
 import type { Game } from '@campus/core/features/athletics/contract';
 import { getCheckInWindow } from '@campus/core/features/athletics/game-time';
 import { sql } from 'kysely';
-import { type ContentRecord, liveRecord, liveRecords } from '../../content/content-table';
+import { hasAudience } from '../../content/audience';
+import { type ContentRecord, liveRecords } from '../../content/content-table';
+import { readFlags } from '../../content/flags';
 import type { Db } from '../../db/database';
 import { loadPlaceMatcher } from '../buildings/match-place';
 import { endsAt, startsAt } from '../events/tables';
 import { type Venue, venueMatcher } from './match-venue';
 
-const MOST_TO_COME = 600;
-const MOST_PLAYED = 150;
+const MAX_UPCOMING_GAMES = 600;
+const MAX_PLAYED_GAMES = 150;
 
 /** What a game is made from. */
-export const gameTables = ['games', 'venues', 'buildings'] as const;
+export const gameTables = ['games', 'venues', 'buildings', 'flags'] as const;
 
 type StoredGame = ContentRecord<'games'>;
 type CheckInFields = Pick<Game, keyof Game & (`venue${string}` | `checkIn${string}` | 'pointsAwarded')>;
@@ -61,15 +63,16 @@ export async function withVenues<T extends StoredGame>(
 /** The latest games played and the next ones to come, by start time. */
 export async function loadGames(db: Db, now: Instant): Promise<Game[]> {
   const yesterday = isoInstant(now - DAY);
+  const audience = hasAudience(await readFlags(db, now));
   const played = await liveRecords(db, 'games', now, {
-    where: sql`${endsAt} < ${yesterday}`,
+    where: sql`${endsAt} < ${yesterday} and ${audience}`,
     orderBy: sql`${endsAt} desc`,
-    limit: MOST_PLAYED,
+    limit: MAX_PLAYED_GAMES,
   });
   const toCome = await liveRecords(db, 'games', now, {
-    where: sql`${endsAt} >= ${yesterday}`,
+    where: sql`${endsAt} >= ${yesterday} and ${audience}`,
     orderBy: startsAt,
-    limit: MOST_TO_COME,
+    limit: MAX_UPCOMING_GAMES,
   });
   return withVenues(
     db,
@@ -79,6 +82,7 @@ export async function loadGames(db: Db, now: Instant): Promise<Game[]> {
 }
 
 export async function loadGame(db: Db, id: string, now: Instant): Promise<Game | undefined> {
-  const stored = await liveRecord(db, 'games', now, id);
-  return stored && (await withVenues(db, [stored], now))[0];
+  const where = sql`id = ${id} and ${hasAudience(await readFlags(db, now))}`;
+  const [game] = await withVenues(db, await liveRecords(db, 'games', now, { where }), now);
+  return game;
 }

@@ -1,4 +1,4 @@
-import { DAY, dateAt } from '@campus/core/campus-time';
+import { addDays, dateAt } from '@campus/core/campus-time';
 import { buildingContent } from '@campus/core/features/buildings/content';
 import { listBuildings } from '@campus/core/features/buildings/contract';
 import { sql } from 'kysely';
@@ -16,7 +16,7 @@ export const buildings: Feature = {
   routes: (context) => [
     heldRoute(context, listBuildings, ['buildings'], async (_input, now) => {
       // Yesterday's closure still cancels hours that would have run past midnight.
-      const yesterday = dateAt(context.campus.zone, now - DAY);
+      const yesterday = addDays(dateAt(context.campus.zone, now), -1);
       const records = await liveRecords(context.db, 'buildings', now, {
         orderBy: sql`lower(fields ->> 'name')`,
       });

@@ -1,13 +1,14 @@
 import { buildingContent, type BuildingFields } from '@campus/core/features/buildings/content';
 import { metresBetween, type Position } from '@campus/core/geo';
 import { contentImport, type SourceRecord } from '../../imports/content-import';
-import type { ImportKind } from '../../imports/import-kind';
+import type { ImportChanges, Importing, ImportKind } from '../../imports/import-kind';
 import { ImportRefused, type Reading } from '../../imports/reading';
 import { isOsmFile } from '../map/read-osm';
+import { linkBuildings, OSM_SOURCE_PREFIX } from './link-buildings';
 import { buildingColumns, readBuildingTable } from './read-building-table';
 import { readOsmBuildings } from './read-osm-buildings';
 
-const MOST_BUILDINGS = 20_000;
+const MAX_BUILDINGS = 20_000;
 const NEAR_CAMPUS_M = 50_000;
 
 /** Where both orders are real places, only the campus's own position can tell. */
@@ -17,16 +18,13 @@ function looksSwapped({ lat, lng }: Position, center: Position | undefined): boo
   return Math.abs(lat) > 90 || (isNear({ lat: lng, lng: lat }) && !isNear({ lat, lng }));
 }
 
-async function* readBuildings(
-  reading: Reading,
-  center?: Position,
-): AsyncIterable<SourceRecord<BuildingFields>> {
+async function readBuildings(reading: Reading, center?: Position): Promise<SourceRecord<BuildingFields>[]> {
   const { file, report } = reading;
   const records: SourceRecord<BuildingFields>[] = [];
   for await (const record of isOsmFile(file) ? readOsmBuildings(reading) : readBuildingTable(reading)) {
-    if (records.push(record) > MOST_BUILDINGS)
+    if (records.push(record) > MAX_BUILDINGS)
       throw new ImportRefused(
-        `${file.name} is over the limit of ${MOST_BUILDINGS.toLocaleString('en')} buildings.`,
+        `${file.name} is over the limit of ${MAX_BUILDINGS.toLocaleString('en')} buildings.`,
       );
   }
 
@@ -39,21 +37,32 @@ async function* readBuildings(
   }
   for (const { key, line } of swapped)
     report({ key, line, column: 'lat', cause: 'Latitude and longitude look swapped.' });
-  yield* records.filter((record) => !swapped.has(record));
+  return records.filter((record) => !swapped.has(record));
 }
 
-function importNear(center?: Position): ImportKind {
-  return contentImport({
-    name: 'buildings',
-    area: 'places',
-    formats: 'CSV, Excel (.xlsx) or OpenStreetMap (.osm)',
-    columns: buildingColumns,
-    type: buildingContent,
-    read: (reading) => readBuildings(reading, center),
-  });
+const definition = {
+  name: 'buildings',
+  area: 'places',
+  formats: 'CSV, Excel (.xlsx) or OpenStreetMap (.osm)',
+  columns: buildingColumns,
+  type: buildingContent,
+} as const;
+
+/** An extract is a source of its own, so neither format removes the other's buildings. A table's values win. */
+async function storeBuildings(original: Importing): Promise<ImportChanges> {
+  const isOsm = isOsmFile(original.reading.file);
+  const importing = isOsm ? { ...original, source: OSM_SOURCE_PREFIX + original.source } : original;
+  const records = await readBuildings(importing.reading, importing.campus.profile.center);
+  const getId = await linkBuildings(importing, records);
+  return contentImport({ ...definition, read: () => records, getId, isFallback: isOsm }).store(importing);
 }
 
 export const buildingImport: ImportKind = {
-  ...importNear(),
-  store: (importing) => importNear(importing.campus.profile.center).store(importing),
+  ...contentImport({
+    ...definition,
+    async *read(reading) {
+      yield* await readBuildings(reading);
+    },
+  }),
+  store: storeBuildings,
 };

@@ -1,24 +1,10 @@
 import { directoryContent, type DirectoryFields } from '@campus/core/features/directory/content';
 import { sql } from 'kysely';
-import { contentId } from '../../content/content-table';
 import { contentImport, type SourceRecord } from '../../imports/content-import';
-import {
-  EXAMPLES_SHOWN,
-  type ImportChanges,
-  type Importing,
-  type ImportKind,
-} from '../../imports/import-kind';
+import type { ImportKind } from '../../imports/import-kind';
 import { ImportRefused, type Reading } from '../../imports/reading';
 import { missingColumns, readTable, readTableBatches } from '../../imports/table/read-table';
 import { columns, type DirectoryRow, entryKey, kindOf, nameOf } from './columns';
-
-const description = {
-  name: 'directory',
-  area: 'directory',
-  formats: 'CSV or Excel (.xlsx)',
-  asks: ['staffOnly'],
-  columns,
-} satisfies Partial<ImportKind>;
 
 /** The keys of those whom guests must not find. It takes a pass of its own, since a person may have two rows. */
 async function findWithheld(reading: Reading): Promise<Set<string>> {
@@ -58,10 +44,10 @@ async function findWithheld(reading: Reading): Promise<Set<string>> {
   return withheld;
 }
 
-async function* readEntries(
-  reading: Reading,
-  withheld: Set<string>,
-): AsyncIterable<SourceRecord<DirectoryFields>> {
+async function* readEntries(reading: Reading): AsyncIterable<SourceRecord<DirectoryFields>> {
+  const withheld = await findWithheld(reading);
+  for (const key of withheld) reading.withhold?.(key);
+
   function getBadRowKey(row: Partial<DirectoryRow>): string | undefined {
     const key = entryKey(row);
     const keyCells = [row.firstName, row.lastName, row.email, row.department];
@@ -80,33 +66,21 @@ async function* readEntries(
   }
 }
 
-const importWithout = (withheld: Set<string>): ImportKind =>
-  contentImport({
-    ...description,
-    type: directoryContent,
-    read: (reading) => readEntries(reading, withheld),
-  });
-
-async function store(importing: Importing): Promise<ImportChanges> {
-  const { db, reading, actor } = importing;
-  const withheld = await findWithheld(reading);
-  const changes = await importWithout(withheld).store(importing);
-  // Privacy doesn't wait for a faultless file, or for every source to agree.
-  const { rows } = await sql<{ name: string }>`
-    update directory set deleted_by = 'source', sources = '{}',
-      version = version + 1, updated_at = ${new Date(reading.now)}, updated_by = ${actor}
-    where id = any(${[...withheld].map(contentId)}) and deleted_by is null and sources <> '{}'
-    returning fields ->> 'name' as name
-  `.execute(db);
-  await sql`analyze directory`.execute(db);
-  const examples = [...changes.removed.examples, ...rows.map(({ name }) => name)].slice(0, EXAMPLES_SHOWN);
-  return { ...changes, removed: { count: changes.removed.count + rows.length, examples } };
-}
+const entriesImport = contentImport({
+  name: 'directory',
+  area: 'directory',
+  formats: 'CSV or Excel (.xlsx)',
+  asks: ['staffOnly'],
+  columns,
+  type: directoryContent,
+  read: readEntries,
+});
 
 export const directoryImport: ImportKind = {
-  ...description,
-  async *preview(reading) {
-    yield* importWithout(await findWithheld(reading)).preview(reading);
+  ...entriesImport,
+  async store(importing) {
+    const changes = await entriesImport.store(importing);
+    await sql`analyze directory`.execute(importing.db);
+    return changes;
   },
-  store,
 };

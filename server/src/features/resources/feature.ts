@@ -2,6 +2,7 @@ import { type ResourceFields, resourceContent } from '@campus/core/features/reso
 import { getResources, type ResourceLink } from '@campus/core/features/resources/contract';
 import { searchText } from '@campus/core/search-text';
 import { sql } from 'kysely';
+import { hasAudience } from '../../content/audience';
 import { type ContentTable, createContentTable, liveRecords } from '../../content/content-table';
 import type { Feature } from '../../feature';
 import { heldRoute } from '../../http/held-route';
@@ -28,7 +29,7 @@ export const resources: Feature = {
   routes: (context) => [
     heldRoute(context, getResources, ['resources', 'flags'], async (_input, now) => {
       const links = await liveRecords(context.db, 'resources', now, {
-        where: sql`${(await context.flags()).alumniPersona} or fields -> 'audiences' <> '["alumni"]'`,
+        where: hasAudience(await context.flags()),
         orderBy: sql`search_text(fields ->> 'group'), search_text(fields ->> 'title')`,
         limit: MAX_LINKS,
       });

@@ -1,4 +1,3 @@
-import { campusFormat } from '@campus/core/campus-format';
 import { dateAt } from '@campus/core/campus-time';
 import type { Finding } from '@campus/core/content/finding';
 import type { Store } from '../../context';
@@ -7,7 +6,7 @@ import { getTimetableStatus } from './timetable-status';
 
 const common = { group: 'Shuttle timetable', area: 'shuttles', link: '/timetable' } as const;
 
-async function checkExpiry({ db, campus, clock }: Store): Promise<Finding[]> {
+async function checkServicePeriod({ db, campus, clock }: Store): Promise<Finding[]> {
   const period = spanOf(await db.selectFrom('shuttleRoutes').select(['firstDate', 'lastDate']).execute());
   if (!period) {
     const detail = "Upload a GTFS zip, or put its files in the campus folder's gtfs directory.";
@@ -22,11 +21,13 @@ async function checkExpiry({ db, campus, clock }: Store): Promise<Finding[]> {
     ];
   }
   const status = getTimetableStatus(period, dateAt(campus.zone, clock.now()));
-  if (status !== 'expiring' && status !== 'expired') return [];
-  const day = campusFormat(campus.zone, campus.profile.locale, campus.profile.currency).date(
-    period.lastDate,
-    'withYear',
-  );
+  if (status === 'current') return [];
+  if (status === 'upcoming') {
+    const title = `The shuttle timetable doesn't start until ${campus.format.date(period.firstDate, 'withYear')}`;
+    const detail = 'Until then the app shows no buses. If any run, upload a GTFS zip that covers today too.';
+    return [{ ...common, key: `timetable-starts ${period.firstDate}`, urgent: false, title, detail }];
+  }
+  const day = campus.format.date(period.lastDate, 'withYear');
   return [
     {
       ...common,
@@ -49,5 +50,5 @@ async function checkGtfsDirectory({ db }: Store): Promise<Finding[]> {
 }
 
 export async function timetableFindings(store: Store): Promise<Finding[]> {
-  return [...(await checkExpiry(store)), ...(await checkGtfsDirectory(store))];
+  return [...(await checkServicePeriod(store)), ...(await checkGtfsDirectory(store))];
 }

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import type { Instant } from '@campus/core/campus-time';
 import { sql } from 'kysely';
 import type { Store } from '../../context';
+import type { ImportChanges, Importing } from '../../imports/import-kind';
 import { describeProblem, type ImportFile, ImportRefused } from '../../imports/reading';
 import { RemovalNeedsConfirming, runImport } from '../../imports/run-import';
 import { filesInFolder } from './gtfs/feed-files';
@@ -43,12 +44,23 @@ async function newestFeed(folder: string): Promise<FolderFeed | undefined> {
   return feeds.sort((a, b) => b.changedAt - a.changedAt)[0];
 }
 
+/** A newer timetable came from another source. */
+class SupersededError extends Error {}
+
+/** Runs under the import lock, so that it also sees an upload that was in progress when the job started. */
+async function storeUnlessSuperseded(importing: Importing, changedAt: Instant): Promise<ImportChanges> {
+  const current = await importing.db.selectFrom('shuttleImport').selectAll().executeTakeFirst();
+  if (current && current.source !== SOURCE && current.importedAt.getTime() >= changedAt)
+    throw new SupersededError();
+  return shuttlesImport.store(importing);
+}
+
 /** Says what was wrong with the feed, if anything was. */
-async function importFeed(store: Store, file: ImportFile): Promise<string | null> {
+async function importFeed(store: Store, { file, changedAt }: FolderFeed): Promise<string | null> {
   let trouble: string | null = null;
   try {
     await runImport(store, {
-      kind: shuttlesImport,
+      kind: { ...shuttlesImport, store: (importing) => storeUnlessSuperseded(importing, changedAt) },
       file,
       source: SOURCE,
       actor: 'The campus folder',
@@ -58,6 +70,7 @@ async function importFeed(store: Store, file: ImportFile): Promise<string | null
     });
     return trouble;
   } catch (error) {
+    if (error instanceof SupersededError) return null;
     if (!(error instanceof ImportRefused)) throw error;
     return error instanceof RemovalNeedsConfirming ? `${error.message} If it is, upload it.` : error.message;
   }
@@ -70,11 +83,9 @@ export async function syncFolder(store: Store): Promise<void> {
   const seen = await db.selectFrom('shuttleFolder').select('digest').executeTakeFirst();
   if (!feed || feed.digest === seen?.digest) return;
 
-  const inForce = await db.selectFrom('shuttleImport').selectAll().executeTakeFirst();
-  const overtaken = inForce && inForce.source !== SOURCE && inForce.importedAt.getTime() >= feed.changedAt;
   const row = {
     digest: feed.digest,
-    trouble: overtaken ? null : await importFeed(store, feed.file),
+    trouble: await importFeed(store, feed),
     readAt: new Date(clock.now()),
   };
   await db

@@ -7,6 +7,8 @@ import {
   isoInstant,
   type Zone,
 } from '@campus/core/campus-time';
+import { Temporal } from 'temporal-polyfill';
+import { isZoneName } from '../../../zones';
 import { expandRule } from './expand-rule';
 import { type Entry, instantOfDate } from './parse-entry';
 
@@ -48,16 +50,35 @@ function originalStarts(series: Entry, { from, to }: Period, zone: Zone): Instan
   );
 }
 
+/** A change to one date inherits the series' title if it has none, and the series' cancellation and privacy. */
+function inheritFromSeries(change: Entry, series: Entry | undefined): Entry {
+  if (!series) return change;
+  return {
+    ...change,
+    summary: change.summary || series.summary,
+    cancelled: change.cancelled || series.cancelled,
+    isPrivate: change.isPrivate || series.isPrivate,
+  };
+}
+
+/** Moves `original` as far as `change` moves its own date, in wall-clock time so that a clock change adds no hour. */
+function shiftStart(original: Instant, change: { start: Instant; entry: Entry }): Instant {
+  const timeZone = isZoneName(change.entry.timeZone) ? change.entry.timeZone : 'UTC';
+  const toWallClock = (instant: Instant): Temporal.PlainDateTime =>
+    Temporal.Instant.fromEpochMilliseconds(instant).toZonedDateTimeISO(timeZone).toPlainDateTime();
+  const shift = toWallClock(change.start).until(toWallClock(change.entry.start));
+  return toWallClock(original).add(shift).toZonedDateTime(timeZone).epochMilliseconds;
+}
+
 /** The dates of the entries that share one UID. A series is expanded within the period alone. */
 export function occurrencesOf(entries: Entry[], period: Period, zone: Zone): Occurrence[] {
   const keyAt = ({ uid }: Entry, start: Instant): string => `${uid} ${isoInstant(start)}`;
   const versions = entries.toSorted((a, b) => a.sequence - b.sequence);
   const originals = versions.filter(({ replaces }) => !replaces);
   const current = originals.filter(({ sequence }) => sequence === originals.at(-1)?.sequence);
+  const series = current.findLast(({ rule, addedDates }) => rule ?? addedDates.length > 0);
   const changes = versions.flatMap((entry) =>
-    entry.replaces
-      ? { ...entry.replaces, entry: { ...entry, summary: entry.summary || (current[0]?.summary ?? '') } }
-      : [],
+    entry.replaces ? { ...entry.replaces, entry: inheritFromSeries(entry, series ?? current[0]) } : [],
   );
   const lastingChanges = changes.filter(({ andLater }) => andLater).sort((a, b) => a.start - b.start);
   // Some calendars list each date of a series as an event of its own, all under one UID.
@@ -69,18 +90,14 @@ export function occurrencesOf(entries: Entry[], period: Period, zone: Zone): Occ
     if (entry.rule || entry.addedDates.length > 0) continue;
     keep(occurrenceAt(hasSeveralDates ? keyAt(entry, entry.start) : entry.uid, entry, entry.start, zone));
   }
-  const series = current.findLast(({ rule, addedDates }) => rule ?? addedDates.length > 0);
   if (series) {
     for (const original of originalStarts(series, period, zone)) {
       const change = lastingChanges.findLast(({ start }) => start <= original);
-      const start = change ? original + change.entry.start - change.start : original;
+      const start = change ? shiftStart(original, change) : original;
       const occurrence = occurrenceAt(keyAt(series, original), change?.entry ?? series, start, zone);
       if (overlaps(occurrence, period)) keep(occurrence);
     }
   }
-  for (const { entry, start } of changes) {
-    const cancelled = entry.cancelled || !!series?.cancelled;
-    keep(occurrenceAt(keyAt(entry, start), { ...entry, cancelled }, entry.start, zone));
-  }
+  for (const { entry, start } of changes) keep(occurrenceAt(keyAt(entry, start), entry, entry.start, zone));
   return [...found.values()];
 }

@@ -21,6 +21,8 @@ export interface Entry {
   allDay: boolean;
   start: Instant;
   end: Instant;
+  /** The zone of DTSTART: an IANA name or a fixed offset. For an all-day event, it is the campus's. */
+  timeZone: string;
   rule: RRule | undefined;
   addedDates: Date[];
   excludedDates: DateWithTimeZone[];
@@ -105,6 +107,7 @@ export function parseEntry(text: EntryText, zones: CalendarText['zones'], zone: 
     allDay: event.datetype === 'date',
     start,
     end: event.end ? instantOfDate(event.end, zone) : start,
+    timeZone: event.datetype === 'date' ? zone.name : (event.start.tz ?? 'UTC'),
     rule: event.rrule,
     addedDates: added.length > 0 ? Object.values(parse(['DTSTART:20000101', ...added]).exdate ?? {}) : [],
     excludedDates: Object.values(event.exdate ?? {}),

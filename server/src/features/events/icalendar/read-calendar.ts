@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { addDays, dateAt, instantOf, type Zone } from '@campus/core/campus-time';
 import type { EventFields } from '@campus/core/features/events/fields';
 import ical from 'node-ical';
+import { groupBy } from '../../../group-by';
 import type { SourceRecord } from '../../../imports/content-import';
 import { ImportRefused, type Reading, zoneOf } from '../../../imports/reading';
 import { zoneNamed } from '../../../zones';
@@ -24,23 +25,26 @@ export interface Calendar {
   events: SourceRecord<EventFields>[];
 }
 
-async function entriesByUid(text: CalendarText, zone: Zone, reading: Reading): Promise<Entry[][]> {
-  const groups = new Map<string, Entry[]>();
+async function parseEntriesByUid(text: CalendarText, zone: Zone, reading: Reading): Promise<Entry[][]> {
+  const entries: Entry[] = [];
+  const textsByUid = groupBy(text.entries, uidOf);
   for (const [index, entryText] of text.entries.entries()) {
     try {
-      const entry = parseEntry(entryText, text.zones, zone);
-      if (!groups.get(entry.uid)?.push(entry)) groups.set(entry.uid, [entry]);
+      entries.push(parseEntry(entryText, text.zones, zone));
     } catch (error) {
       // The keys of a series follow from its dates, so those of a broken one are unknown.
-      const isSeries = entryText.lines.some((line) => /^(RRULE|RDATE|RECURRENCE-ID)/.test(line));
-      const key = isSeries ? undefined : uidOf(entryText);
+      const uid = uidOf(entryText);
+      const isSeries =
+        textsByUid.get(uid)?.length !== 1 ||
+        entryText.lines.some((line) => /^(RRULE|RDATE|RECURRENCE-ID)/.test(line));
+      const key = isSeries ? undefined : uid;
       reading.report({ key, line: entryText.line, cause: (error as Error).message });
     }
     if (index % ENTRIES_BETWEEN_PAUSES > 0) continue;
     reading.progress(index);
     await setImmediate();
   }
-  return [...groups.values()];
+  return [...groupBy(entries, ({ uid }) => uid).values()];
 }
 
 function periodsOf({ from, to, now }: Reading, zone: Zone): { requested: Period; expanded: Period } {
@@ -72,11 +76,13 @@ async function expandEntries(groups: Entry[][], zone: Zone, reading: Reading): P
       const occurrences = occurrencesOf(entries, expanded, zone).filter((occurrence) =>
         overlaps(occurrence, requested),
       );
-      const published = occurrences.filter(({ entry }) => !entry.isPrivate);
-      if (published.length < occurrences.length)
+      if (occurrences.some(({ entry }) => entry.isPrivate))
         report({ line, advisory: true, cause: 'It is marked private, so it is not published.' });
-      for (const occurrence of published)
-        events.push({ key: occurrence.key, line: occurrence.entry.line, fields: eventFieldsOf(occurrence) });
+      for (const occurrence of occurrences) {
+        const { key, entry } = occurrence;
+        if (entry.isPrivate) reading.withhold?.(key);
+        else events.push({ key, line: entry.line, fields: eventFieldsOf(occurrence) });
+      }
     } catch (error) {
       if (error instanceof UnboundedRuleError) unboundedRuleCount += 1;
       report({ line, cause: (error as Error).message });
@@ -94,7 +100,7 @@ export async function readCalendar(reading: Reading): Promise<Calendar> {
   const zone = zoneNamed(zoneOf(reading), reading.from ? Date.parse(reading.from) : reading.now);
   const text = await splitCalendar(reading.file);
   assertEventCount(reading, text.entries.length);
-  const events = await expandEntries(await entriesByUid(text, zone, reading), zone, reading);
+  const events = await expandEntries(await parseEntriesByUid(text, zone, reading), zone, reading);
   const names = text.header.filter((line) => line.startsWith('X-WR-CALNAME'));
   return { name: textOf(ical.sync.parseICS(names.join('\n'))['x-wr-calname']), events };
 }

@@ -13,11 +13,16 @@ const listShownIds = (persona: (typeof personas)[number], layout?: HomeLayout) =
 
 test.each([
   ['student', ['classes', 'shuttles', 'courses', 'points', 'events', 'news']],
-  ['staff', ['classes', 'courses', 'shuttles', 'news', 'events']],
+  ['staff', ['classes', 'courses', 'shuttles', 'points', 'news', 'events']],
   ['guest', ['news', 'events', 'shuttles']],
   ['alumni', ['news', 'events', 'resources']],
 ] as const)('the %s persona has its own default cards', (persona, expected) => {
   expect(listShownIds(persona)).toEqual(expected);
+});
+
+test('a student employee with the staff persona keeps the cards of the student role', () => {
+  const studentCards = [{ id: 'waitlist-offer' }, { id: 'check-in' }, { id: 'points' }];
+  expect(arrangeCards(studentCards, 'staff').filter(({ shown }) => !shown)).toEqual([]);
 });
 
 test('a layout overrides the default order', () => {

@@ -1,3 +1,4 @@
+import { changedFields, pickFields } from '@campus/core/content/changed-fields';
 import * as z from 'zod/mini';
 import { personalStore } from './browser-store';
 import { session } from './session';
@@ -11,6 +12,9 @@ export type UnsavedWork = z.infer<typeof unsavedWork>;
 
 // Work that a full store refused. It then lasts only as long as the page.
 const unstored = new Map<string, UnsavedWork>();
+session.subscribe(() => {
+  if (session.state().status === 'guest') unstored.clear();
+});
 
 export const workKey = (type: string, id = 'new'): string =>
   `${PREFIX}${session.state().profile?.id}.${type}.${id}`;
@@ -41,4 +45,23 @@ export function keepUnsavedWork(key: string, work: UnsavedWork): void {
   }
 }
 
-export const hasUnsavedWork = (): boolean => personalStore.keys().some((key) => key.startsWith(PREFIX));
+/** Drops the work that a save has stored. What was typed since `submitted` moves to `saved.key`. */
+export function rebaseUnsavedWork(
+  key: string,
+  submitted: UnsavedWork | undefined,
+  saved: { key: string; version: number },
+): void {
+  const latest = readUnsavedWork(key);
+  const initialValues = (latest ?? submitted)?.base;
+  const base = { ...initialValues, ...submitted?.changes };
+  const latestValues = { ...initialValues, ...latest?.changes };
+  dropUnsavedWork(key);
+  keepUnsavedWork(saved.key, {
+    version: saved.version,
+    base,
+    changes: pickFields(latestValues, changedFields(base, latestValues)),
+  });
+}
+
+export const hasUnsavedWork = (): boolean =>
+  unstored.size > 0 || personalStore.keys().some((key) => key.startsWith(PREFIX));

@@ -66,6 +66,20 @@ test('unsaved text survives an expired sign-in', async ({ page, campus }) => {
   await expect(page.getByRole('textbox', { name: 'Text' })).toHaveText('The first paragraph');
 });
 
+test('text typed while a save is in flight is kept', async ({ page, campus }) => {
+  const id = await publishArticle(campus, 'Original');
+  await openConsole(page, 'editor', `/news/${id}`);
+  await page.getByLabel('Title').fill('Revised');
+  await page.route(`**/editing/news/${id}`, async (route) => {
+    if (route.request().method() === 'PUT') await page.getByLabel('Summary').fill('Typed during the save');
+    await route.fallback();
+  });
+
+  await saveWith(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Revised' })).toBeVisible();
+  await expect(page.getByLabel('Summary')).toHaveValue('Typed during the save');
+});
+
 test('a record deleted in bulk is restored from its history', async ({ page, campus }) => {
   await publishArticle(campus, 'Comet found');
   await publishArticle(campus, 'Comet named');

@@ -7,6 +7,7 @@ import {
 } from '@campus/core/features/athletics/game-lists';
 import { getCheckInWindow, getGamePhase } from '@campus/core/features/athletics/game-time';
 import { parseScore } from '@campus/core/features/athletics/wording';
+import { buildAgenda } from '@campus/core/features/events/agenda';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createGame, parseCampusTime, zone } from './fixtures';
@@ -20,6 +21,14 @@ test.each([
   ['21:01', 'played'],
 ])('at %s a game from 19:00 to 21:00 is %s', (time, expected) => {
   expect(getGamePhase(game, zone, parseCampusTime(`2027-03-08T${time}`))).toBe(expected);
+});
+
+test('the calendar lists a game with no end time for as long as it is under way', () => {
+  const openEndedGame = createGame({ endsAt: game.startsAt });
+  const countListed = (time: string) =>
+    buildAgenda([openEndedGame], undefined, zone, parseCampusTime(time)).length;
+  expect(countListed('2027-03-08T21:30')).toBe(1);
+  expect(countListed('2027-03-08T22:01')).toBe(0);
 });
 
 test('a game with no start time stays upcoming for its whole campus day', () => {

@@ -1,6 +1,7 @@
 import { dateAt } from '@campus/core/campus-time';
 import { searchGames, selectUpcomingGames } from '@campus/core/features/athletics/game-lists';
 import { formatStartTime } from '@campus/core/features/athletics/wording';
+import { formatEventTitle } from '@campus/core/features/events/event-title';
 import { useCampus, useNow } from '../../data';
 import type { SearchHit } from '../../shell';
 import { useGames } from './queries';
@@ -16,7 +17,7 @@ export function useGameSearch(searchQuery: string): SearchHit[] | undefined {
     .slice(0, MAX_HITS)
     .map((game) => ({
       id: game.id,
-      title: game.title,
+      title: formatEventTitle(game),
       detail: `${format.day(dateAt(zone, Date.parse(game.startsAt)), now)} · ${formatStartTime(game, format)}`,
       path: `/athletics/${game.id}`,
     }));

@@ -8,7 +8,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Receipt from 'lucide-react-native/icons/receipt-text';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { useCampus, useDevice, usePersonal } from '../../data';
+import { useCampus, useDevice, usePersonal, useZoneNote } from '../../data';
 import { Loaded } from '../../shell';
 import { Button, Card, EmptyState, Row, Screen, Section, Text } from '../../ui';
 import { BalanceSummary } from './balance-summary';
@@ -63,7 +63,7 @@ function AccountDetails({ account }: { account: BillingAccount }): ReactNode {
 export function BillingScreen(): ReactNode {
   const query = usePersonal(getBilling, {});
   return (
-    <Screen refreshable>
+    <Screen refreshable subtitle={useZoneNote()}>
       <Loaded query={query}>
         {({ account }) =>
           account ? (

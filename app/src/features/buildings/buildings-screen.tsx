@@ -2,6 +2,7 @@ import type { BuildingFilter } from '@campus/core/features/buildings/filter-buil
 import Landmark from 'lucide-react-native/icons/landmark';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useZoneNote } from '../../data';
 import { Loaded, useGo } from '../../shell';
 import { ChipRow, EmptyState, ListScreen, SearchField, Status } from '../../ui';
 import { BuildingRow } from './building-row';
@@ -42,6 +43,7 @@ export function BuildingList({
   return (
     <ListScreen
       title="Buildings"
+      subtitle={useZoneNote()}
       refreshable
       items={matches}
       keyOf={({ building }) => building.id}

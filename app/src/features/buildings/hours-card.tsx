@@ -4,13 +4,13 @@ import { describeClosure, describeDay, getHoursNote } from '@campus/core/feature
 import { findClosure } from '@campus/core/features/buildings/open-now';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { useCampus, useNow, useZoneNote } from '../../data';
+import { useCampus, useNow } from '../../data';
+import { ZoneNote } from '../../shell/zone-note';
 import { Banner, Card, Inline, Stack, Text } from '../../ui';
 
 /** Lists seven days from `today`, with closures applied. */
 function WeekHours({ building, today }: { building: Building; today: string }): ReactNode {
   const { format } = useCampus();
-  const zoneNote = useZoneNote();
   const dates = Array.from({ length: 7 }, (_, offset) => addDays(today, offset));
   return (
     <Stack gap="sm">
@@ -31,11 +31,7 @@ function WeekHours({ building, today }: { building: Building; today: string }): 
           </Inline>
         );
       })}
-      {!!zoneNote && (
-        <Text kind="detail" tone="muted">
-          {zoneNote}
-        </Text>
-      )}
+      <ZoneNote />
     </Stack>
   );
 }

@@ -3,11 +3,12 @@ import { type AgendaItem, buildAgenda } from '@campus/core/features/events/agend
 import { parseDateRange } from '@campus/core/features/events/date-range';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useCallback, useMemo } from 'react';
-import { useCampus, useNow, useZoneNote } from '../../data';
+import { useCampus, useNow } from '../../data';
 import { useForPersona } from '../../session';
 import { Loaded, type Screens, useSetParams } from '../../shell';
 import { LoadMore } from '../../shell/load-more';
-import { Chips, EmptyState, ListScreen, type Option, Segments, Skeleton, Stack, Text } from '../../ui';
+import { ZoneNote } from '../../shell/zone-note';
+import { Chips, EmptyState, ListScreen, type Option, Segments, Skeleton, Stack } from '../../ui';
 import { GameRow } from '../athletics/game-row';
 import { DateFilter } from './date-filter';
 import { EventRow } from './event-row';
@@ -25,7 +26,6 @@ export function CalendarsScreen({ calendar, dates, category }: Screens['Calendar
   const name = calendar === 'athletics' ? 'athletics' : 'campus';
   const setParams = useSetParams<'Calendars'>();
   const { zone, format } = useCampus();
-  const zoneNote = useZoneNote();
   const now = useNow();
   const today = dateAt(zone, now);
   const range = useMemo(() => parseDateRange(dates, today), [dates, today]);
@@ -86,11 +86,7 @@ export function CalendarsScreen({ calendar, dates, category }: Screens['Calendar
               />
             )}
           </Stack>
-          {!!zoneNote && (
-            <Text kind="detail" tone="muted">
-              {zoneNote}
-            </Text>
-          )}
+          <ZoneNote />
           <Loaded query={query}>
             {() => items.length === 0 && (query.isFetching ? <Skeleton /> : emptyState)}
           </Loaded>

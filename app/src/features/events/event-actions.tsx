@@ -1,6 +1,5 @@
-import { HOUR, type Zone } from '@campus/core/campus-time';
-import type { CampusEvent } from '@campus/core/features/events/contract';
-import { daysOf } from '@campus/core/features/events/event-time';
+import type { Zone } from '@campus/core/campus-time';
+import { daysOf, getEndTime } from '@campus/core/features/events/event-time';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -8,13 +7,11 @@ import { useCampus, useDevice } from '../../data';
 import type { CalendarEntry } from '../../device/device';
 import { useGo } from '../../shell';
 import { Button, toast } from '../../ui';
-
-/** A campus event or a game. */
-type CalendarEvent = Omit<CampusEvent, 'calendar'>;
+import type { CalendarEvent } from './use-calendar';
 
 function toCalendarEntry(event: CalendarEvent, zone: Zone): CalendarEntry {
   const startsAt = Date.parse(event.startsAt);
-  const endsAt = event.endsAt === event.startsAt ? startsAt + HOUR : Date.parse(event.endsAt);
+  const endsAt = getEndTime(event);
   return {
     id: event.id,
     title: event.title,

@@ -1,5 +1,6 @@
 import { listEvents, searchEvents } from '@campus/core/features/events/contract';
 import { formatStartAndLocation, isOver } from '@campus/core/features/events/event-time';
+import { formatEventTitle } from '@campus/core/features/events/event-title';
 import { useCampus, useNow, usePublic } from '../../data';
 import { useTitleSearch } from '../../data/use-title-search';
 import { useForPersona } from '../../session';
@@ -13,7 +14,7 @@ export function useEventSearch(query: string): SearchHit[] | undefined {
     .filter((event) => !isOver(event, zone, now))
     .map((event) => ({
       id: event.id,
-      title: event.cancelled ? `Cancelled: ${event.title}` : event.title,
+      title: formatEventTitle(event),
       detail: formatStartAndLocation(event, zone, format, now),
       path: `/events/${event.id}`,
     }));

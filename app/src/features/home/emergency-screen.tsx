@@ -1,3 +1,4 @@
+import { buildCallLink } from '@campus/core/features/directory/contact-links';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useCampus, useDevice } from '../../data';
@@ -8,8 +9,8 @@ export function EmergencyScreen(): ReactNode {
   const { links } = useDevice();
 
   async function call(phone: string): Promise<void> {
-    if (!(await links.openOutside(`tel:${phone.replace(/[^\d+]/g, '')}`)))
-      toast.error(`This device can't call. Dial ${phone}.`);
+    const url = buildCallLink(phone);
+    if (!url || !(await links.openOutside(url))) toast.error(`This device can't call. Dial ${phone}.`);
   }
 
   return (

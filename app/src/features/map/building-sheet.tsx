@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useGo } from '../../shell';
+import { ZoneNote } from '../../shell/zone-note';
 import { Button, Inline, Picture, SheetPanel, Stack, Text, useAnnounce } from '../../ui';
 import { ButtonRow } from '../buildings/button-row';
 import { OpenStatus } from '../buildings/open-status';
@@ -19,6 +20,7 @@ export function BuildingSheet({ building, onClose }: { building: Building; onClo
         {!!photoUrl && <Picture url={photoUrl} alt="" size={64} />}
         <Stack gap={2} grow>
           <OpenStatus building={building} />
+          {weeklyHours.length > 0 && <ZoneNote />}
           {details.map((detail, index) => (
             <Text key={index} kind="detail" tone="muted" lines={2}>
               {detail}

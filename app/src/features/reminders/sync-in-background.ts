@@ -24,6 +24,9 @@ export async function syncInBackground(runtime: Runtime): Promise<void> {
   };
   // A failed request, such as with an expired session, must not skip the steps after it.
   await syncWithAccount(context).catch(console.warn);
-  await cancelDroppedReminders(context, await runtime.read(getTimetable, {})).catch(console.warn);
+  await runtime
+    .read(getTimetable, {})
+    .then((timetable) => cancelDroppedReminders(context, timetable))
+    .catch(console.warn);
   await runtime.notices.set('shuttles', buildNotices(readReminders(runtime), format));
 }

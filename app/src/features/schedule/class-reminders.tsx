@@ -61,6 +61,8 @@ export async function syncClassReminders(runtime: Runtime): Promise<void> {
     read(listBuildings, {}),
     loadWalker(runtime),
   ]);
+  // A sign-out during the reads clears the preference, and must leave no notification scheduled.
+  if (!preferences.get(classRemindersPreference)) return;
   const reminders = planClassReminders(schedule, {
     now: device.now(),
     zone,

@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
-import { useOnline, usePublic, useVerdict } from '../../data';
+import { useOnline, usePublic, useVerdict, useZoneNote } from '../../data';
 import { useFeatures } from '../../shell';
 import { Banner, EmptyState, Screen, SearchField, Skeleton, Status } from '../../ui';
 import { MIN_QUERY_LENGTH, type OnCount, ProviderResults } from './provider-results';
@@ -37,7 +37,7 @@ export function SearchScreen(): ReactNode {
   const hitCount = sumHitCounts(providers.map(({ title }) => counts[title]));
 
   return (
-    <Screen>
+    <Screen subtitle={useZoneNote()}>
       <SearchField label="Search campus" value={input} onChange={setInput} autoFocus />
       {(!online || serverUnreachable) && (
         <Banner tone="muted" icon={WifiOff} message="You're offline, so people are left out." />

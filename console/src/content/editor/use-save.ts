@@ -3,7 +3,7 @@ import { type Entry, publishing, type Status, type Values } from '@campus/core/c
 import type { BaseSyntheticEvent } from 'react';
 import { useNavigate } from 'react-router-dom';
 import { api, queryClient } from '../../data/api';
-import { dropUnsavedWork, workKey } from '../../session/unsaved-work';
+import { readUnsavedWork, rebaseUnsavedWork, workKey } from '../../session/unsaved-work';
 import { useToast } from '../../ui/use-toast';
 import type { Resource } from '../definition';
 
@@ -24,11 +24,13 @@ export function useSave({ type, endpoints }: Resource, entry: Entry | undefined)
   return async ({ publishAt, expireAt, ...fields }, event) => {
     const draft = (event?.nativeEvent as SubmitEvent).submitter?.getAttribute('value') !== 'publish';
     const contents = { ...publishing.parse({ draft, publishAt, expireAt }), fields };
+    const key = workKey(type.name, entry?.id);
+    const submittedWork = readUnsavedWork(key);
     try {
       const saved = await (entry
         ? api(endpoints.save, { ...contents, id: entry.id, version: entry.version })
         : api(endpoints.create, contents));
-      dropUnsavedWork(workKey(type.name, entry?.id));
+      rebaseUnsavedWork(key, submittedWork, { key: workKey(type.name, saved.id), version: saved.version });
       await queryClient.invalidateQueries();
       if (!entry) await navigate(`/${type.name}/${saved.id}`, { replace: true });
       toast(results[saved.status]);

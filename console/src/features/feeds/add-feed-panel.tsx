@@ -4,12 +4,14 @@ import { Box, Button, FormControlLabel, Radio, RadioGroup, Stack } from '@mui/ma
 import { type FormEvent, type ReactNode, useState } from 'react';
 import { useApiMutation } from '../../data/use-api';
 import { ImportPreview } from '../../imports/import-preview';
+import { RemovalConfirmation } from '../../imports/removal-confirmation';
 import { Panel } from '../../ui/panel';
 import { FeedInputs } from './feed-inputs';
 import { kindLabels } from './kind-labels';
 
 export function AddFeedPanel({ kinds, onClose }: { kinds: FeedKind[]; onClose: () => void }): ReactNode {
   const [values, setValues] = useState({ kind: kinds[0] ?? 'news', name: '', url: '' });
+  const [confirmRemoval, setConfirmRemoval] = useState(false);
   const preview = useApiMutation(previewFeed);
   const addition = useApiMutation(addFeed, { done: 'Feed added. Its content is in the app.' });
   const report = preview.data;
@@ -17,14 +19,16 @@ export function AddFeedPanel({ kinds, onClose }: { kinds: FeedKind[]; onClose: (
   function changeValues(changes: Partial<typeof values>): void {
     setValues({ ...values, ...changes });
     // A preview describes one kind and address.
-    if (!('name' in changes)) preview.reset();
+    if (!('name' in changes)) {
+      preview.reset();
+      setConfirmRemoval(false);
+    }
     addition.reset();
   }
 
   function handleSubmit(event: FormEvent): void {
     event.preventDefault();
-    if (report?.changes)
-      addition.mutate({ ...values, confirmRemoval: report.largeRemoval }, { onSuccess: onClose });
+    if (report?.changes) addition.mutate({ ...values, confirmRemoval }, { onSuccess: onClose });
     else preview.mutate(values);
   }
 
@@ -43,8 +47,16 @@ export function AddFeedPanel({ kinds, onClose }: { kinds: FeedKind[]; onClose: (
         </RadioGroup>
         <FeedInputs values={values} error={addition.error ?? preview.error} onChange={changeValues} />
         <div role="status">{report && <ImportPreview report={report} />}</div>
+        {report?.largeRemoval && (
+          <RemovalConfirmation source="feed" confirmed={confirmRemoval} onChange={setConfirmRemoval} />
+        )}
         <Box sx={{ display: 'flex', gap: 1 }}>
-          <Button type="submit" variant="contained" loading={preview.isPending || addition.isPending}>
+          <Button
+            type="submit"
+            variant="contained"
+            disabled={report?.largeRemoval && !confirmRemoval}
+            loading={preview.isPending || addition.isPending}
+          >
             {report?.changes ? 'Add feed' : 'Preview'}
           </Button>
           <Button onClick={onClose}>Cancel</Button>

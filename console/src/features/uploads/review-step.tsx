@@ -1,7 +1,8 @@
 import type { ImportReport } from '@campus/core/content/import-report';
-import { Alert, AlertTitle, Box, Button, Checkbox, FormControlLabel } from '@mui/material';
+import { Box, Button } from '@mui/material';
 import { type ReactNode, useState } from 'react';
 import { ImportPreview } from '../../imports/import-preview';
+import { RemovalConfirmation } from '../../imports/removal-confirmation';
 import { Panel } from '../../ui/panel';
 
 interface Props {
@@ -20,16 +21,7 @@ export function ReviewStep({ report, disabled, onApply, children }: Props): Reac
       <Panel title="What this file would change">
         <ImportPreview report={report} />
       </Panel>
-      {largeRemoval && (
-        <Alert severity="warning">
-          <AlertTitle>This removes a large part of what is there</AlertTitle>
-          <div>An export that was cut short looks just like this.</div>
-          <FormControlLabel
-            label="The file is complete. Remove them."
-            control={<Checkbox checked={confirmed} onChange={(_event, checked) => setConfirmed(checked)} />}
-          />
-        </Alert>
-      )}
+      {largeRemoval && <RemovalConfirmation source="file" confirmed={confirmed} onChange={setConfirmed} />}
       <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 1 }}>
         {(changes ?? largeRemoval) && (
           <Button

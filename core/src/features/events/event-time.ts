@@ -22,10 +22,15 @@ export function daysOf({ startsAt, endsAt }: EventTimes, zone: Zone): EventDays 
   return { firstDay: dateAt(zone, start), lastDay: dateAt(zone, Math.max(start, Date.parse(endsAt) - 1)) };
 }
 
-/** An event with no known end is taken to last an hour. */
+/** With no known end, a game is taken to last three hours and any other event one hour. */
+export function getEndTime(event: Pick<EventTimes, 'startsAt' | 'endsAt'> & { calendar?: string }): Instant {
+  if (event.endsAt !== event.startsAt) return Date.parse(event.endsAt);
+  return Date.parse(event.startsAt) + (event.calendar === 'athletics' ? 3 * HOUR : HOUR);
+}
+
 export function isOver(event: EventTimes, zone: Zone, now: Instant): boolean {
   if (event.allDay) return instantOf(zone, addDays(daysOf(event, zone).lastDay, 1)) <= now;
-  return Date.parse(event.endsAt) + (event.endsAt === event.startsAt ? HOUR : 0) <= now;
+  return getEndTime(event) <= now;
 }
 
 /** A party that runs past midnight is still one evening's event. */

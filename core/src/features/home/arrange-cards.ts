@@ -19,7 +19,19 @@ const defaultCardIds: Record<Persona, readonly string[]> = {
     'events',
     'news',
   ],
-  staff: ['classes', 'courses', 'shuttles', 'billing', 'announcements', 'news', 'events'],
+  // The student cards are offered only to staff who also hold the student role.
+  staff: [
+    'waitlist-offer',
+    'classes',
+    'courses',
+    'shuttles',
+    'check-in',
+    'billing',
+    'points',
+    'announcements',
+    'news',
+    'events',
+  ],
   guest: ['news', 'events', 'shuttles', 'sign-in', 'athletics'],
   alumni: ['news', 'events', 'athletics', 'resources'],
 };

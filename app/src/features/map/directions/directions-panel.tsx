@@ -7,6 +7,7 @@ import List from 'lucide-react-native/icons/list';
 import { type ReactNode, useState } from 'react';
 import { useCampus, useDevice, useNow, usePreference } from '../../../data';
 import { useGoBack } from '../../../shell';
+import { ZoneNote } from '../../../shell/zone-note';
 import { Button, Card, SheetPanel, SwitchRow, useAnnounce } from '../../../ui';
 import { ButtonRow } from '../../buildings/button-row';
 import { avoidStepsPreference } from '../use-walk';
@@ -52,6 +53,7 @@ export function DirectionsPanel({
 
   return (
     <SheetPanel {...summary} onClose={goBack}>
+      {route && <ZoneNote />}
       {error && <ErrorBanner error={error} avoidSteps={avoidSteps} />}
       <ButtonRow>
         {route ? (

@@ -6,18 +6,26 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useCampus, useNow, usePublic } from '../../../data';
 import { useGo, useSetParams } from '../../../shell';
+import { ZoneNote } from '../../../shell/zone-note';
 import { Button, Chips, SheetPanel, Text } from '../../../ui';
+import { useTimetable } from '../../shuttles/use-timetable';
 
 const DEPARTURE_COUNT = 3;
 
 function NextDepartures({ route, stop }: { route: ScheduledRoute; stop: ShuttleStop }): ReactNode {
   const { zone, format } = useCampus();
   const now = useNow();
-  const days = usePublic(getTimetable, {}).data?.days ?? [];
-  const times = listRemainingDepartures({ days, routes: [route] }, stop.id, zone, now)
+  const { data: timetable, error } = useTimetable();
+  if (!timetable) return error && <Text tone="muted">{error.message}</Text>;
+  const times = listRemainingDepartures({ days: timetable.days, routes: [route] }, stop.id, zone, now)
     .slice(0, DEPARTURE_COUNT)
     .map((departure) => describeDepartureTime(departure, format));
-  return <Text tabular>{times.length > 0 ? `Next: ${times.join(', ')}` : NO_MORE_DEPARTURES}</Text>;
+  return (
+    <>
+      <Text tabular>{times.length > 0 ? `Next: ${times.join(', ')}` : NO_MORE_DEPARTURES}</Text>
+      <ZoneNote />
+    </>
+  );
 }
 
 interface RouteSheetProps {

@@ -8,6 +8,9 @@ export type Instant = number;
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+export const MINUTES_PER_DAY = 24 * 60;
+/** Monday to Sunday, as `weekdayOf` numbers them. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export interface ZonePeriod {
   from: Instant;
@@ -58,3 +61,5 @@ export const daysBetween = (from: IsoDate, to: IsoDate): number => (Date.parse(t
 /** 1 is Monday and 7 is Sunday. */
 export const weekdayOf = (date: IsoDate): number => new Date(date).getUTCDay() || 7;
 export const mondayOf = (date: IsoDate): IsoDate => addDays(date, 1 - weekdayOf(date));
+
+export const getDayOfMonth = (date: IsoDate): number => Number(date.slice(8));

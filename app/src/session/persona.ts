@@ -1,4 +1,5 @@
 import { type Persona, personas } from '@campus/core/access';
+import { isForPersona } from '@campus/core/audience';
 import { personaInForce } from '@campus/core/features/welcome/persona';
 import { useMemo } from 'react';
 import * as z from 'zod/mini';
@@ -23,8 +24,5 @@ export function useForPersona<T extends { audiences: readonly Persona[] }>(
   items: readonly T[] | undefined,
 ): T[] {
   const persona = usePersona();
-  return useMemo(
-    () => items?.filter(({ audiences }) => audiences.length === 0 || audiences.includes(persona)) ?? [],
-    [items, persona],
-  );
+  return useMemo(() => items?.filter((item) => isForPersona(item, persona)) ?? [], [items, persona]);
 }

@@ -1,13 +1,9 @@
-import type { Persona } from '@campus/core/access';
+import { audienceNames } from '@campus/core/audience';
 import type { ReactNode } from 'react';
 import { CheckboxGroupInput } from 'react-admin';
+import { toChoices } from './to-choices';
 
-const choices: { id: Persona; name: string }[] = [
-  { id: 'student', name: 'Students' },
-  { id: 'staff', name: 'Faculty and staff' },
-  { id: 'guest', name: 'Guests' },
-  { id: 'alumni', name: 'Alumni' },
-];
+const choices = toChoices(audienceNames);
 
 export function AudienceInput(): ReactNode {
   return (

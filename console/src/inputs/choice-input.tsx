@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { SelectInput } from 'react-admin';
 import type { InputProps } from './input-props';
+import { toChoices } from './to-choices';
 
 interface Props extends InputProps {
   /** Labels by value. */
@@ -13,7 +14,7 @@ export function ChoiceInput({ choices, ...input }: Props): ReactNode {
   return (
     <SelectInput
       {...input}
-      choices={Object.entries(choices).map(([id, name]) => ({ id, name }))}
+      choices={toChoices(choices)}
       translateChoice={false}
       isRequired={!input.emptyText}
       // `isRequired` is set only to drop the empty option. No other input shows an asterisk.

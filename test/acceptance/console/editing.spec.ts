@@ -77,7 +77,7 @@ test('text typed while a save is in flight is kept', async ({ page, campus }) =>
 
   await saveWith(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Revised' })).toBeVisible();
-  await expect(page.getByLabel('Summary')).toHaveValue('Typed during the save');
+  await expect(page.getByRole('textbox', { name: 'Summary' })).toHaveValue('Typed during the save');
 });
 
 test('a record deleted in bulk is restored from its history', async ({ page, campus }) => {

@@ -1,11 +1,9 @@
-import type { Role } from '@campus/core/access';
+import { personaNames } from '@campus/core/audience';
 import type { ReactNode } from 'react';
 import { useSession } from '../../session';
 import { Avatar, Card, Row, Screen, Section, Text } from '../../ui';
 import { DeleteAccountRow } from './delete-account-row';
 import { DownloadDataRow } from './download-data-row';
-
-const roleLabels: Record<Role, string> = { student: 'Student', staff: 'Faculty/Staff', alumni: 'Alumni' };
 
 export function AccountScreen(): ReactNode {
   const { profile } = useSession();
@@ -17,7 +15,7 @@ export function AccountScreen(): ReactNode {
         <Row
           leading={<Avatar name={profile.displayName} size={48} />}
           title={profile.displayName}
-          detail={profile.roles.map((role) => roleLabels[role]).join(' · ')}
+          detail={profile.roles.map((role) => personaNames[role]).join(' · ')}
         />
         {!!profile.universityId && <Row title="University ID" detail={profile.universityId} />}
         {!!profile.email && <Row title="E-mail" detail={profile.email} />}

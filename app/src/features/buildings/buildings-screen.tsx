@@ -1,4 +1,5 @@
 import type { BuildingFilter } from '@campus/core/features/buildings/filter-buildings';
+import { formatMatchCount } from '@campus/core/plural';
 import Landmark from 'lucide-react-native/icons/landmark';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useDeferredValue, useState } from 'react';
@@ -8,7 +9,7 @@ import { ChipRow, EmptyState, ListScreen, SearchField, Status } from '../../ui';
 import { BuildingRow } from './building-row';
 import { FilterChips } from './filter-chips';
 import { useBuildings } from './queries';
-import { describeMatchCount, useBuildingSearch } from './use-building-search';
+import { useBuildingSearch } from './use-building-search';
 
 /** Also the Map tab's fallback, which passes a `banner` with the reason. */
 export function BuildingList({
@@ -60,7 +61,7 @@ export function BuildingList({
                 <ChipRow>
                   <FilterChips filter={filter} onChange={setFilter} />
                 </ChipRow>
-                <Status message={describeMatchCount(matches?.length ?? 0)} />
+                <Status message={formatMatchCount(matches?.length ?? 0, 'building')} />
               </>
             )}
           </Loaded>

@@ -32,10 +32,6 @@ export function describeMatch({ building, matchedText }: BuildingMatch): string 
   return matchedText ? [building.code, matchedText].filter(Boolean).join(' · ') : describeBuilding(building);
 }
 
-export function describeMatchCount(count: number): string {
-  return count === 1 ? '1 building' : `${count || 'No'} buildings`;
-}
-
 /** The provider for the search on Home. */
 export function useBuildingHits(query: string): SearchHit[] | undefined {
   const { error } = useBuildings();

@@ -1,6 +1,7 @@
 import { DAY } from '@campus/core/campus-time';
 import { type Course, getCourses } from '@campus/core/features/courses/contract';
 import { formatDueDate, sortByDueDate } from '@campus/core/features/courses/rules';
+import { formatCount } from '@campus/core/plural';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -58,10 +59,7 @@ function CourseDetails({ course }: { course: Course }): ReactNode {
         <Inline wrap>
           {!!grade && <Badge icon={GraduationCap} tone="muted" label={`Grade ${grade}`} />}
           {!!unreadCount && (
-            <Badge
-              icon={Megaphone}
-              label={`${unreadCount} unread announcement${unreadCount === 1 ? '' : 's'}`}
-            />
+            <Badge icon={Megaphone} label={formatCount(unreadCount, 'unread announcement')} />
           )}
         </Inline>
       )}

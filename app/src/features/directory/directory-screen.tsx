@@ -1,4 +1,5 @@
 import { type DirectoryEntry, isSearchable, MAX_RESULTS } from '@campus/core/features/directory/contract';
+import { formatMatchCount } from '@campus/core/plural';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Landmark from 'lucide-react-native/icons/landmark';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -24,7 +25,7 @@ const renderEntry = (entry: DirectoryEntry): ReactNode => <EntryRow entry={entry
 
 function describeResultCount(count: number): string {
   if (count >= MAX_RESULTS) return `Showing the first ${MAX_RESULTS}. Type more to narrow them.`;
-  return count === 1 ? '1 result' : `${count || 'No'} results`;
+  return formatMatchCount(count, 'result');
 }
 
 export function DirectoryScreen(): ReactNode {

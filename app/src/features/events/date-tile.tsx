@@ -1,4 +1,4 @@
-import type { IsoDate } from '@campus/core/campus-time';
+import { getDayOfMonth, type IsoDate } from '@campus/core/campus-time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCampus } from '../../data';
@@ -13,7 +13,7 @@ export function DateTile({ date }: { date: IsoDate }): ReactNode {
         {format.date(date, 'month')}
       </Text>
       <Text kind="section" tone="brand" tabular>
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </Text>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { IsoDate } from '@campus/core/campus-time';
+import { getDayOfMonth, type IsoDate } from '@campus/core/campus-time';
 import type { DateRange } from '@campus/core/features/events/date-range';
 import { getMonthStart, getMonthWeeks } from '@campus/core/features/events/month-grid';
 import type { ReactNode } from 'react';
@@ -33,7 +33,7 @@ function DayCell({ date, month, today, range, onSelect }: MonthGridProps & { dat
       ]}
     >
       <Text kind="detail" tone={isEndpoint ? 'onBrand' : unselectedTone} bold={isSelected} tabular centered>
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </Text>
     </Tappable>
   );

@@ -1,11 +1,12 @@
 import type { Building } from '@campus/core/features/buildings/contract';
+import { formatMatchCount } from '@campus/core/plural';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useDeferredValue } from 'react';
 import { Loaded } from '../../shell';
 import { Card, Divider, EmptyState, Stack, Status } from '../../ui';
 import { BuildingRow } from '../buildings/building-row';
 import { useBuildings } from '../buildings/queries';
-import { describeMatchCount, useBuildingSearch } from '../buildings/use-building-search';
+import { useBuildingSearch } from '../buildings/use-building-search';
 
 const MAX_RESULTS = 12;
 
@@ -25,7 +26,7 @@ export function BuildingResults({ query, onSelect }: BuildingResultsProps): Reac
       </Card>
     );
   }
-  const summary = describeMatchCount(matches.length);
+  const summary = formatMatchCount(matches.length, 'building');
   return (
     <Card>
       {matches.slice(0, MAX_RESULTS).map((match) => (

@@ -1,14 +1,14 @@
+import { personaNames } from '@campus/core/audience';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useCampus } from '../../data';
 import { usePersona, useSession, useSignIn } from '../../session';
 import { Avatar, Button, Card, IconDisc, Inline, Stack, Text } from '../../ui';
-import { personaRows } from '../welcome/persona-picker';
 
 export function ProfileCard(): ReactNode {
   const { campus, offers } = useCampus();
   const { status, profile } = useSession();
-  const persona = personaRows[usePersona()].title;
+  const persona = personaNames[usePersona()];
   const signIn = useSignIn();
   const details = profile
     ? [[persona, profile.universityId].filter(Boolean).join(' · '), profile.email]

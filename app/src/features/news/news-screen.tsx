@@ -1,4 +1,10 @@
-import { type Headline, listNews, type NewsTag, newsTags } from '@campus/core/features/news/contract';
+import {
+  type Headline,
+  listNews,
+  type NewsTag,
+  newsTagNames,
+  newsTags,
+} from '@campus/core/features/news/contract';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { type ReactNode, useMemo } from 'react';
 import { usePages } from '../../data/use-pages';
@@ -11,8 +17,7 @@ import { LeadStory } from './lead-story';
 
 const tagOptions: Option<NewsTag | undefined>[] = [
   { value: undefined, label: 'All' },
-  { value: 'general', label: 'Campus' },
-  { value: 'athletics', label: 'Athletics' },
+  ...newsTags.map((tag) => ({ value: tag, label: newsTagNames[tag] })),
 ];
 
 const renderHeadline = (headline: Headline): ReactNode => <HeadlineRow headline={headline} />;

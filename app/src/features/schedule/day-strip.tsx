@@ -1,5 +1,6 @@
-import type { IsoDate } from '@campus/core/campus-time';
+import { getDayOfMonth, type IsoDate } from '@campus/core/campus-time';
 import { type ClassDay, isActiveSession } from '@campus/core/features/schedule/class-days';
+import { formatCount } from '@campus/core/plural';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCampus } from '../../data';
@@ -25,7 +26,7 @@ export function DayStrip({ week, selectedDate, today, onChange }: DayStripProps)
         const isSelected = date === selectedDate;
         const accent = isSelected ? 'onBrand' : date === today ? 'brand' : undefined;
         const countLabel =
-          activeSessions.length === 1 ? '1 class' : `${activeSessions.length || 'no'} classes`;
+          activeSessions.length === 0 ? 'no classes' : formatCount(activeSessions.length, 'class', 'classes');
         return (
           <Tappable
             key={date}
@@ -39,7 +40,7 @@ export function DayStrip({ week, selectedDate, today, onChange }: DayStripProps)
               {format.date(date, 'shortWeekday')}
             </Text>
             <Text kind="section" tone={accent} tabular>
-              {Number(date.slice(8))}
+              {getDayOfMonth(date)}
             </Text>
             <Inline gap={3} style={styles.dots}>
               {activeSessions.slice(0, MAX_DOTS).map(({ id }) => (

@@ -1,4 +1,5 @@
 import { getConfig } from '@campus/core/features/config/contract';
+import { formatMatchCount } from '@campus/core/plural';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -15,8 +16,7 @@ function sumHitCounts(counts: (number | undefined)[]): number | undefined {
 }
 
 function describeHitCount(hitCount: number | undefined): string {
-  if (hitCount === undefined) return 'Searching…';
-  return hitCount === 1 ? '1 result' : `${hitCount || 'No'} results`;
+  return hitCount === undefined ? 'Searching…' : formatMatchCount(hitCount, 'result');
 }
 
 export function SearchScreen(): ReactNode {

@@ -1,4 +1,5 @@
 import { type Persona, personas } from '@campus/core/access';
+import { personaNames } from '@campus/core/audience';
 import { leadsToSignIn } from '@campus/core/features/welcome/persona';
 import Backpack from 'lucide-react-native/icons/backpack';
 import Compass from 'lucide-react-native/icons/compass';
@@ -10,11 +11,11 @@ import { pickedPersona, useSession, useSignIn } from '../../session';
 import { useGo } from '../../shell';
 import { Badge, Card, Row } from '../../ui';
 
-export const personaRows = {
-  student: { title: 'Student', detail: 'Your classes, courses, bill and points', icon: Backpack },
-  staff: { title: 'Faculty/Staff', detail: 'Your teaching schedule and courses', icon: Presentation },
-  guest: { title: 'Guest', detail: 'News, events, the map and shuttles', icon: Compass },
-  alumni: { title: 'Alumni', detail: 'Reunions, games and transcripts', icon: GraduationCap },
+const personaRows = {
+  student: { detail: 'Your classes, courses, bill and points', icon: Backpack },
+  staff: { detail: 'Your teaching schedule and courses', icon: Presentation },
+  guest: { detail: 'News, events, the map and shuttles', icon: Compass },
+  alumni: { detail: 'Reunions, games and transcripts', icon: GraduationCap },
 };
 
 export function PersonaPicker({
@@ -51,6 +52,7 @@ export function PersonaPicker({
         .map((persona) => (
           <Row
             key={persona}
+            title={personaNames[persona]}
             {...personaRows[persona]}
             {...(persona === signingInAs && { detail: 'Opening sign-in…' })}
             trailing={persona === current && <Badge label="Current" />}

@@ -4,11 +4,12 @@ import { CheckboxGroupInput, TextInput } from 'react-admin';
 import { InputRow } from '../../inputs/input-row';
 import { PictureInput } from '../../inputs/picture-input';
 import { TextListInput } from '../../inputs/text-list-input';
+import { toChoices } from '../../inputs/to-choices';
 import { PositionInput } from '../map/position-input';
 import { ClosuresInput } from './closures-input';
 import { WeeklyHoursInput } from './weekly-hours-input';
 
-const kindChoices = Object.entries(kindNames).map(([id, name]) => ({ id, name }));
+const kindChoices = toChoices(kindNames);
 
 export function BuildingForm(): ReactNode {
   return (

@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '@campus/core/campus-time';
 import type { OpeningPeriod } from '@campus/core/features/buildings/contract';
 import { Box, Button, FormHelperText, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
@@ -8,7 +9,6 @@ import { DayHoursRow, type TimeRange } from './day-hours-row';
 const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const MONDAY = 1;
 const TUESDAY_TO_FRIDAY = [2, 3, 4, 5];
-const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const OFFICE_HOURS: TimeRange[] = [{ opens: '09:00', closes: '17:00' }];
 const ALL_DAY: TimeRange[] = [{ opens: '00:00', closes: '00:00' }];
 
@@ -60,7 +60,7 @@ export function WeeklyHoursInput({ source, label }: InputProps): ReactNode {
         >
           Copy Monday to all weekdays
         </Button>
-        <Button size="small" variant="outlined" onClick={() => setRanges(ALL_WEEKDAYS, ALL_DAY)}>
+        <Button size="small" variant="outlined" onClick={() => setRanges(WEEKDAYS, ALL_DAY)}>
           Always open
         </Button>
       </Box>

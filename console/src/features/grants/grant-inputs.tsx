@@ -1,12 +1,12 @@
-import { areas } from '@campus/core/access';
 import type { GrantFields } from '@campus/core/features/grants/contract';
 import type { ReactNode } from 'react';
 import { BooleanInput, CheckboxGroupInput, RadioButtonGroupInput, TextInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { useCampus } from '../../data/use-campus';
+import { toChoices } from '../../inputs/to-choices';
 import { areaNames } from '../../shell/area-names';
 
-const areaChoices = areas.map((area) => ({ id: area, name: areaNames[area] }));
+const areaChoices = toChoices(areaNames);
 const areaGrid = { display: 'grid', gridTemplateColumns: 'repeat(auto-fill, minmax(min(9rem, 100%), 1fr))' };
 
 const loginInputProps = {

@@ -1,4 +1,4 @@
-import type { NewsTag } from '@campus/core/features/news/contract';
+import { newsTagNames } from '@campus/core/features/news/contract';
 import type { ReactNode } from 'react';
 import { TextInput } from 'react-admin';
 import { AudienceInput } from '../../inputs/audience-input';
@@ -7,8 +7,6 @@ import { ChoiceInput } from '../../inputs/choice-input';
 import { InputRow } from '../../inputs/input-row';
 import { PictureInput } from '../../inputs/picture-input';
 import { RichTextInput } from '../../inputs/rich-text-input';
-
-export const tagLabels: Record<NewsTag, string> = { general: 'Campus', athletics: 'Athletics' };
 
 export function ArticleForm(): ReactNode {
   return (
@@ -24,7 +22,7 @@ export function ArticleForm(): ReactNode {
       <RichTextInput source="body" label="Text" />
       <InputRow>
         <TextInput source="author" label="Author" />
-        <ChoiceInput source="tag" label="Topic" choices={tagLabels} />
+        <ChoiceInput source="tag" label="Topic" choices={newsTagNames} />
         <CampusTimeInput source="publishedAt" label="Date on the article" />
         <TextInput source="url" label="Page on your website" type="url" />
       </InputRow>

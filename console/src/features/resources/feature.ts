@@ -1,11 +1,10 @@
+import { audienceNames } from '@campus/core/audience';
 import { resourceContent } from '@campus/core/features/resources/content';
 import LinkIcon from '@mui/icons-material/LinkOutlined';
 import { contentResource } from '../../content/content-resource';
 import { choiceFilter } from '../../content/filters';
 import type { Feature } from '../../shell/feature';
 import { ResourceForm } from './resource-form';
-
-const audienceNames = { student: 'Students', staff: 'Faculty and staff', guest: 'Guests', alumni: 'Alumni' };
 
 export const resources: Feature = {
   pages: [

@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '@campus/core/campus-time';
 import { academicCalendarContent, type AcademicDateFields } from '@campus/core/features/schedule/content';
 import type { CalendarKind } from '@campus/core/features/schedule/contract';
 import { formatDateRange, formatWeekday } from '@campus/core/features/schedule/wording';
@@ -10,8 +11,6 @@ import { choiceFilter } from '../../content/filters';
 import { useCampus } from '../../data/use-campus';
 import { ChoiceInput } from '../../inputs/choice-input';
 import { InputRow } from '../../inputs/input-row';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 const kindLabels: Record<CalendarKind, string> = {
   term: 'Term',

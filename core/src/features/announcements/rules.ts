@@ -1,4 +1,5 @@
 import type { Persona } from '../../access';
+import { isForPersona } from '../../audience';
 import { DAY, type Instant } from '../../campus-time';
 import type { Announcement, Topic } from './contract';
 
@@ -23,7 +24,7 @@ export function selectNotifications(
   if (seenIds === null) return [];
   return announcements
     .filter(({ id, topic }) => !seenIds.includes(id) && !mutedTopics.includes(topic))
-    .filter(({ audiences }) => audiences.length === 0 || audiences.includes(persona))
+    .filter((item) => isForPersona(item, persona))
     .filter(({ publishedAt }) => now - Date.parse(publishedAt) <= MAX_NOTIFICATION_AGE)
     .sort((a, b) => Date.parse(a.publishedAt) - Date.parse(b.publishedAt));
 }

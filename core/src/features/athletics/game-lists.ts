@@ -1,5 +1,5 @@
 import { DAY, type Instant, type Zone } from '../../campus-time';
-import { searchText } from '../../search-text';
+import { createTextSearch } from '../../text-search';
 import { getCheckInOffer } from '../check-in/rules';
 import type { Game } from './contract';
 import { getGamePhase } from './game-time';
@@ -31,10 +31,5 @@ export function listSports(games: readonly Game[]): string[] {
 
 /** Games in which every word of `query` starts a word of the title or the promotion. */
 export function searchGames(games: readonly Game[], query: string): Game[] {
-  const words = searchText(query).split(' ').filter(Boolean);
-  if (words.length === 0) return [];
-  return games.filter(({ title, promotion }) => {
-    const text = ` ${searchText(`${title} ${promotion}`)}`;
-    return words.every((word) => text.includes(` ${word}`));
-  });
+  return createTextSearch(games, ({ title, promotion }) => [title, promotion])(query);
 }

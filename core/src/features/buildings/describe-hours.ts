@@ -1,10 +1,11 @@
 import type { CampusFormat } from '../../campus-format';
+import { MINUTES_PER_DAY } from '../../campus-time';
+import { formatDateRange } from '../events/date-range';
 import type { Building, Closure, OpeningPeriod } from './contract';
 import type { OpenState } from './open-now';
 import { parseHours } from './parse-hours';
 
 const CLOSING_SOON_MINUTES = 30;
-const SAME_NIGHT_MINUTES = 24 * 60;
 
 export interface OpenSummary {
   status: 'Open' | 'Closes soon' | 'Closed';
@@ -17,7 +18,7 @@ export function describeOpenState({ open, change, closure }: OpenState, format: 
       ? { status: 'Open', detail: '24 hours' }
       : { status: 'Closed', detail: closure?.reason ?? '' };
   const { date, time, daysAway, minutesAway } = change;
-  const needsDay = open ? minutesAway >= SAME_NIGHT_MINUTES : daysAway > 0;
+  const needsDay = open ? minutesAway >= MINUTES_PER_DAY : daysAway > 0;
   const day = daysAway === 1 ? 'tomorrow' : format.date(date, daysAway < 7 ? 'shortWeekday' : 'monthDay');
   const when = `${needsDay ? `${day} ` : ''}${format.clockTime(time)}`;
   if (open) {
@@ -46,8 +47,7 @@ export function describeDay(
 }
 
 export function describeClosure({ from, to, reason }: Closure, format: CampusFormat): string {
-  const dates = [...new Set([from, to])].map((date) => format.date(date, 'monthDay')).join(' – ');
-  return `Closed ${dates}${reason && `: ${reason}`}`;
+  return `Closed ${formatDateRange({ from, to }, format)}${reason && `: ${reason}`}`;
 }
 
 /** The free text, unless it is only the weekly hours as they were imported, which an editor may since have changed. */

@@ -5,6 +5,7 @@ import {
   dateAt,
   type Instant,
   type IsoDate,
+  MINUTES_PER_DAY,
   minutesOf,
   timeAt,
   weekdayOf,
@@ -22,7 +23,6 @@ export interface OpenState {
   closure?: Closure;
 }
 
-const DAY_MINUTES = 24 * 60;
 const DAYS_AHEAD = 7;
 
 interface Day {
@@ -42,7 +42,7 @@ function openStretches(hours: Hours, days: Day[]): { from: number; to: number }[
       .filter((period) => period.weekday === weekday && !findClosure(hours, date))
       .map(({ opens, closes }) => ({
         from: start + minutesOf(opens),
-        to: start + minutesOf(closes) + (closes <= opens ? DAY_MINUTES : 0),
+        to: start + minutesOf(closes) + (closes <= opens ? MINUTES_PER_DAY : 0),
       })),
   );
   const stretches: typeof periods = [];
@@ -60,7 +60,7 @@ export function openStateAt(zone: Zone, now: Instant): (hours: Hours) => OpenSta
   const minute = minutesOf(timeAt(zone, now));
   const days = Array.from({ length: DAYS_AHEAD + 2 }, (_, index): Day => {
     const date = addDays(today, index - 1);
-    return { date, weekday: weekdayOf(date), start: (index - 1) * DAY_MINUTES };
+    return { date, weekday: weekdayOf(date), start: (index - 1) * MINUTES_PER_DAY };
   });
 
   return (hours) => {
@@ -70,7 +70,7 @@ export function openStateAt(zone: Zone, now: Instant): (hours: Hours) => OpenSta
     if (!next) return { open: false, closure };
     const open = next.from <= minute;
     const at = open ? next.to : next.from;
-    const daysAway = Math.floor(at / DAY_MINUTES);
+    const daysAway = Math.floor(at / MINUTES_PER_DAY);
     const date = days[daysAway + 1]?.date;
     const change = date ? { date, time: clockTimeOf(at), daysAway, minutesAway: at - minute } : undefined;
     return open ? { open, change } : { open, change, closure };

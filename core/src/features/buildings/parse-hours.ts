@@ -1,13 +1,12 @@
-import { clockTimeOf } from '../../campus-time';
+import { clockTimeOf, WEEKDAYS } from '../../campus-time';
 import type { OpeningPeriod } from './contract';
 
 type Span = Omit<OpeningPeriod, 'weekday'>;
 
-const WEEK = [1, 2, 3, 4, 5, 6, 7];
 const DAY_NAMES = ['mondays', 'tuesdays', 'wednesdays', 'thursdays', 'fridays', 'saturdays', 'sundays'];
 const DAY_GROUPS = new Map([
-  ['daily', WEEK],
-  ['every day', WEEK],
+  ['daily', WEEKDAYS],
+  ['every day', WEEKDAYS],
   ['weekdays', [1, 2, 3, 4, 5]],
   ['weekends', [6, 7]],
 ]);

@@ -1,5 +1,6 @@
 import type { Instant } from '../../campus-time';
 import { metresBetween, type Position } from '../../geo';
+import { formatCount } from '../../plural';
 import type { Game } from '../athletics/contract';
 import type { PastCheckIn, PointsBalance } from './contract';
 
@@ -68,4 +69,4 @@ export function findCheckIn(balance: PointsBalance | undefined, gameId: string):
 export const sumPoints = (checkIns: readonly { points: number }[]): number =>
   checkIns.reduce((sum, { points }) => sum + points, 0);
 
-export const formatPoints = (points: number): string => `${points} ${points === 1 ? 'point' : 'points'}`;
+export const formatPoints = (points: number): string => formatCount(points, 'point');

@@ -4,6 +4,7 @@ import {
   daysBetween,
   type Instant,
   instantOf,
+  MINUTES_PER_DAY,
   minutesOf,
   type Zone,
 } from '../../campus-time';
@@ -12,7 +13,6 @@ import type { ClassChange, ClassSlot, Schedule } from '../schedule/contract';
 import type { Move } from './contract';
 
 export const FURTHEST_MOVE_DAYS = 28;
-const MINUTES_IN_A_DAY = 24 * 60;
 
 const endMinutes = (usual: ClassSlot, startTime: ClockTime): number =>
   minutesOf(startTime) + minutesOf(usual.endTime) - minutesOf(usual.startTime);
@@ -50,7 +50,7 @@ export function validateMove(
   const dayOff =
     findCalendarEntry(schedule, 'closure', date) ?? findCalendarEntry(schedule, 'no-classes', date);
   if (dayOff) return { field: 'date', message: `There are no classes that day: ${dayOff.name}.` };
-  if (endMinutes(usual, startTime) >= MINUTES_IN_A_DAY)
+  if (endMinutes(usual, startTime) >= MINUTES_PER_DAY)
     return { field: 'startTime', message: 'The class must end before midnight.' };
   if (instantOf(zone, date, endAfterMove(usual, startTime)) <= now)
     return { field: 'startTime', message: 'That time has passed.' };

@@ -7,6 +7,7 @@ import { titleQuery } from '../../api/title-search';
 
 export const newsTags = ['general', 'athletics'] as const;
 export type NewsTag = (typeof newsTags)[number];
+export const newsTagNames: Record<NewsTag, string> = { general: 'Campus', athletics: 'Athletics' };
 
 const headline = z.object({
   id,

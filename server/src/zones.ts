@@ -12,6 +12,12 @@ export function isZoneName(name: string): boolean {
   }
 }
 
+export const REGION_ZONE_HINT = 'Use an IANA name such as America/New_York, not an abbreviation';
+
+/** `Intl` also accepts abbreviations, with surprising results: EST has no summer time, and BST is Dhaka. */
+export const isRegionZoneName = (name: string): boolean =>
+  isZoneName(name) && (name.includes('/') || name === 'UTC');
+
 /** An IANA zone as a table of its offsets in the years around an instant. */
 export function zoneNamed(name: string, around: Instant, locale = 'en-US'): Zone {
   const labels = new Intl.DateTimeFormat(locale, { timeZone: name, timeZoneName: 'short' });

@@ -8,6 +8,7 @@ import { sampleAccounts } from '../../dev/sample-campus/accounts';
 import { seedUnmatchedLocation } from '../scenarios/data-health';
 import { campusWith, test } from '../support/api-test';
 import type { TestCampus } from '../support/campus';
+import { buildCalendar, buildEvent } from '../support/feed-documents';
 import { startMailServer } from '../support/mail-server';
 import { type Account, editorFor } from '../support/sign-in';
 import { startFeedSite } from './feeds/feed-site';
@@ -111,4 +112,11 @@ describe('mail about a timetable that is about to run out', () => {
     await campus.runJob('mail_urgent_findings');
     expect(mailServer.received).toHaveLength(2);
   });
+});
+
+test('the events calendar is a finding once its last event has ended', async ({ campus }) => {
+  await campus.import('events', 'events.ics', buildCalendar(buildEvent('Concert')));
+  expect(await listFindingTitles(campus, 'admin')).not.toContain('Campus events');
+  campus.clock.advance(7 * DAY);
+  expect(await listFindingTitles(campus, 'admin')).toContain('Campus events');
 });

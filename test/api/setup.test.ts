@@ -1,10 +1,19 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { zoneName } from '@campus/server/cli/arguments';
 import { createCampusDirectory } from '@campus/server/features/setup/create-campus-directory';
 import { runChecks } from '@campus/server/features/setup/run-checks';
 import { expect, onTestFinished } from 'vitest';
+import { sampleAccounts } from '../../dev/sample-campus/accounts';
 import { seedShuttles } from '../../dev/sample-campus/shuttles/seed';
+import {
+  DATA_STRUCTURES,
+  importClasses,
+  importEnrollments,
+  seedSchedule,
+  seedTerm,
+} from '../scenarios/schedule';
 import { test } from '../support/api-test';
 import { serveOnLoopback } from '../support/loopback-server';
 
@@ -24,13 +33,14 @@ async function createTemporaryDirectory() {
 }
 
 /** Doctor's results by subject, each as "status: message". */
-async function runDoctor({ context }, overrides = {}) {
+async function runDoctor({ context }, overrides = {}, studentId?: string) {
   const { DATABASE_URL, PUBLIC_URL, CAMPUS_DIR, SECRET_KEY } = context.settings;
   const environment = { DATABASE_URL, PUBLIC_URL, CAMPUS_DIR, SECRET_KEY, ...overrides };
   const results = {};
   for await (const { subject, status, message } of runChecks({
     environment,
     withStore: (run) => run(context),
+    studentId,
   })) {
     results[subject] = `${status}: ${message}`;
   }
@@ -51,6 +61,10 @@ test('init names each invalid option', async () => {
   await expect(createCampusDirectory(await createTemporaryDirectory(), options)).rejects.toThrow(
     /brandColor.*\n.*center\.lng/,
   );
+});
+
+test.for(['EST', 'BST', 'IST'])('--zone refuses the abbreviation %s', (abbreviation) => {
+  expect(() => zoneName(abbreviation)).toThrow('not an abbreviation');
 });
 
 test('doctor reports an invalid setting once', async ({ campus }) => {
@@ -78,4 +92,22 @@ test('doctor reports an expired timetable', async ({ campus }) => {
   expect((await runDoctor(campus)).Timetable).toMatch(/^ok/);
   campus.clock.set('2030-01-01');
   expect((await runDoctor(campus)).Timetable).toMatch(/^failed.*ran out/);
+});
+
+test('doctor reports classes with no dates', async ({ campus }) => {
+  await importClasses(campus, [DATA_STRUCTURES]);
+  expect((await runDoctor(campus)).Classes).toMatch(/^failed: Term 202710 has classes with no dates/);
+});
+
+test('doctor reports enrollments whose term code matches no class', async ({ campus }) => {
+  await seedTerm(campus);
+  await importClasses(campus, [DATA_STRUCTURES]);
+  await importEnrollments(campus, [{ account: 'student', crn: '101' }], 'Spring 2027');
+  expect((await runDoctor(campus)).Classes).toMatch(/^failed: 0 of 1 enrollments/);
+});
+
+test('doctor looks up --student in the enrollments', async ({ campus }) => {
+  await seedSchedule(campus);
+  expect((await runDoctor(campus, {}, sampleAccounts.student.universityId)).Classes).toMatch(/^ok.*is in 2/);
+  expect((await runDoctor(campus, {}, 'W0')).Classes).toMatch(/^failed: W0 is in no section/);
 });

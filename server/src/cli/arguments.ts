@@ -3,7 +3,7 @@ import { basename, resolve } from 'node:path';
 import { isoDate } from '@campus/core/api/schemas';
 import { InvalidArgumentError } from 'commander';
 import type { ImportFile } from '../imports/reading';
-import { isZoneName } from '../zones';
+import { isRegionZoneName, REGION_ZONE_HINT } from '../zones';
 
 /** npm runs scripts from the project's root, and says in INIT_CWD where the command was typed. */
 export const typedPath = (value: string): string => resolve(process.env.INIT_CWD ?? '', value);
@@ -15,7 +15,7 @@ export function existingFile(value: string): ImportFile {
 }
 
 export function zoneName(value: string): string {
-  if (!isZoneName(value)) throw new InvalidArgumentError('Use an IANA name such as America/New_York.');
+  if (!isRegionZoneName(value)) throw new InvalidArgumentError(`${REGION_ZONE_HINT}.`);
   return value;
 }
 

@@ -69,7 +69,10 @@ async function importFile(
       `${outcome} ${file.name}: ${added.count} added, ${changed.count} changed, ${removed.count} removed, ${unchanged} unchanged.`,
     );
   } catch (error) {
-    if (error instanceof RemovalNeedsConfirming) error.message += ' If it is, add --confirm-removal.';
+    if (error instanceof RemovalNeedsConfirming) {
+      error.message += ' If it is, add --confirm-removal.';
+      if (kind.columns) error.message += ' To keep them beside this file, add --source with a new name.';
+    }
     if (error instanceof ImportRefused) error.message += '\nNothing was changed.';
     throw error;
   }

@@ -4,6 +4,7 @@ import { randomSecret } from '@campus/server/features/accounts/secrets';
 import { identityFromSettings } from '@campus/server/services/identity';
 import { expect } from 'vitest';
 import { test } from '../../support/api-test';
+import type { TestCampus } from '../../support/campus';
 import { newSignIn, queryOf, visitSignOn } from '../../support/sign-on-visit';
 
 const PHONE = 'example.wrenfield.campus://signed-in';
@@ -71,11 +72,23 @@ test('an answer that is cancelled, refused, repeated, late or meant for another 
   expect(await errorAt(late)).toBe('failed');
 });
 
-test('the check describes a working provider, and says how to mend a wrong issuer', async ({ campus }) => {
-  const check = async (OIDC_ISSUER: string) => {
-    const environment = { OIDC_ISSUER, OIDC_CLIENT_ID: 'id', OIDC_CLIENT_SECRET: 'secret' };
-    return (await identityFromSettings(campus.context.settings, environment))!.check();
-  };
-  expect(await check(`${campus.url}/sign-on`)).toContain(`${campus.url}/auth/oidc/callback`);
-  await expect(check(`${campus.url}/wrong`)).rejects.toThrow(/OIDC_ISSUER must be/);
+async function checkWithUnregisteredClient(campus: TestCampus, OIDC_ISSUER: string) {
+  const environment = { OIDC_ISSUER, OIDC_CLIENT_ID: 'unregistered', OIDC_CLIENT_SECRET: 'wrong' };
+  return (await identityFromSettings(campus.context.settings, environment))!.check();
+}
+
+test('the check names the redirect URI of a working provider', async ({ campus }) => {
+  expect(await campus.context.identity!.check()).toContain(`${campus.url}/auth/oidc/callback`);
+});
+
+test('the check reports a wrong issuer', async ({ campus }) => {
+  await expect(checkWithUnregisteredClient(campus, `${campus.url}/wrong`)).rejects.toThrow(
+    'OIDC_ISSUER must be',
+  );
+});
+
+test('the check reports rejected client credentials', async ({ campus }) => {
+  await expect(checkWithUnregisteredClient(campus, `${campus.url}/sign-on`)).rejects.toThrow(
+    'OIDC_CLIENT_SECRET',
+  );
 });

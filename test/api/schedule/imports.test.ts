@@ -6,6 +6,7 @@ import {
   importEnrollments,
   LINEAR_ALGEBRA,
   seedSchedule,
+  seedTerm,
   TERM,
 } from '../../scenarios/schedule';
 import { test } from '../../support/api-test';
@@ -134,3 +135,11 @@ test.for(['U2', 'U1'])(
     ]);
   },
 );
+
+test('a classes import warns until its term has dates', async ({ campus }) => {
+  expect((await importClasses(campus, [DATA_STRUCTURES])).problems).toEqual([
+    { advisory: true, cause: expect.stringContaining(`Term ${TERM} has classes with no dates`) },
+  ]);
+  await seedTerm(campus);
+  expect((await importClasses(campus, [DATA_STRUCTURES])).problems).toEqual([]);
+});

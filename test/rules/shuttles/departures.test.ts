@@ -3,7 +3,11 @@ import { instantOf, minutesOf, timeAt } from '@campus/core/campus-time';
 import type { Pattern, Timetable } from '@campus/core/features/shuttles/contract';
 import { isOutdated, listRemainingDepartures } from '@campus/core/features/shuttles/departures';
 import { listDirections } from '@campus/core/features/shuttles/directions';
-import { listFavoriteStops, listRouteStatuses } from '@campus/core/features/shuttles/next-buses';
+import {
+  findNextTripStart,
+  listFavoriteStops,
+  listRouteStatuses,
+} from '@campus/core/features/shuttles/next-buses';
 import { abbreviateRoute } from '@campus/core/features/shuttles/route-name';
 import { describeWait, formatDepartureTime } from '@campus/core/features/shuttles/wording';
 import fc from 'fast-check';
@@ -168,4 +172,15 @@ test.for([
   ['', 'Park & Ride', 'PR'],
 ])('a route named %j and %j is abbreviated to %s', ([shortName, longName, expected]) => {
   expect(abbreviateRoute({ id: 'r', color: '', shortName: shortName!, longName: longName! })).toBe(expected);
+});
+
+test("after the last bus, the next trip is the earliest of any route's on a later day", () => {
+  const routes = [
+    buildRoute('blue', buildPattern(['a', 'b'], ['09:00'])),
+    buildRoute('red', buildPattern(['b', 'c'], ['08:00'])),
+  ];
+  expect(findNextTripStart({ days, routes }, getInstant('22:00'))).toMatchObject({
+    route: { id: 'red' },
+    departsAt: getInstant('08:00', SATURDAY),
+  });
 });

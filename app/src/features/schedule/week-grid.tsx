@@ -34,6 +34,9 @@ function DayHeading({ day, lineHeight, onCaptionLayout }: DayHeadingProps): Reac
   );
 }
 
+/** "12 p.m.", as en-CA writes it, is wider than the hour axis. */
+const stripPeriods = (label: string): string => label.replace(/\./g, '');
+
 function HourLines({ metrics: { hours, height, getOffset } }: { metrics: WeekMetrics }): ReactNode {
   const { format } = useCampus();
   const { line } = useColors();
@@ -46,7 +49,7 @@ function HourLines({ metrics: { hours, height, getOffset } }: { metrics: WeekMet
       </Svg>
       {hours.map((hour) => (
         <Text key={hour} kind="caption" tone="muted" style={[styles.hourLabel, { top: getOffset(hour) }]}>
-          {format.clockTime(hour, 'hour')}
+          {stripPeriods(format.clockTime(hour, 'hour'))}
         </Text>
       ))}
     </View>

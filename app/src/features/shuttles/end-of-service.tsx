@@ -1,6 +1,5 @@
-import { dateAt } from '@campus/core/campus-time';
 import type { Departure } from '@campus/core/features/shuttles/departures';
-import { describeDepartureTime, NO_MORE_DEPARTURES } from '@campus/core/features/shuttles/wording';
+import { describeNextBus, NO_MORE_DEPARTURES } from '@campus/core/features/shuttles/wording';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import type { ReactNode } from 'react';
 import { useCampus, useNow } from '../../data';
@@ -10,8 +9,6 @@ import { Banner } from '../../ui';
 export function EndOfService({ next }: { next: Departure | undefined }): ReactNode {
   const { zone, format } = useCampus();
   const now = useNow();
-  const message = next
-    ? `Next bus: ${format.day(dateAt(zone, next.departsAt), now)} at ${describeDepartureTime(next, format)}`
-    : 'No later bus is listed yet.';
+  const message = next ? describeNextBus(next, zone, format, now) : 'No later bus is listed yet.';
   return <Banner tone="muted" icon={MoonStar} title={NO_MORE_DEPARTURES} message={message} />;
 }

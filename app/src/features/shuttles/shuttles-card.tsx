@@ -6,13 +6,19 @@ import MoonStar from 'lucide-react-native/icons/moon-star';
 import type { ReactNode } from 'react';
 import { useCampus, useNow, usePreference } from '../../data';
 import { Loaded, useGo } from '../../shell';
-import { Card, EmptyState } from '../../ui';
+import { Card, Row } from '../../ui';
 import { FavoriteStopRow } from './favorite-stop-row';
 import { favoriteStopIds } from './favorite-stops';
 import { RouteRow } from './route-row';
+import { useNextBusText } from './use-next-bus-text';
 import { useTimetable } from './use-timetable';
 
 const MAX_ROWS = 3;
+
+function EndedServiceRow({ timetable }: { timetable: Timetable }): ReactNode {
+  const nextBusText = useNextBusText(timetable);
+  return <Row icon={MoonStar} title={NO_MORE_DEPARTURES} detail={nextBusText} />;
+}
 
 function NextBuses({ timetable }: { timetable: Timetable }): ReactNode {
   const { zone } = useCampus();
@@ -23,8 +29,7 @@ function NextBuses({ timetable }: { timetable: Timetable }): ReactNode {
     .filter(({ stopId }) => !stopIds.includes(stopId))
     .slice(0, MAX_ROWS - favorites.length);
 
-  if (favorites.length + otherDepartures.length === 0)
-    return <EmptyState icon={MoonStar} message={NO_MORE_DEPARTURES} />;
+  if (favorites.length + otherDepartures.length === 0) return <EndedServiceRow timetable={timetable} />;
   return (
     <>
       {favorites.map((favorite) => (

@@ -1,6 +1,12 @@
 import type { Instant, Zone } from '../../campus-time';
 import type { ScheduledRoute, ShuttleStop, Timetable } from './contract';
-import { type Departure, listRemainingDepartures } from './departures';
+import {
+  canBoard,
+  type Departure,
+  listDepartures,
+  listRemainingDepartures,
+  type RouteSchedules,
+} from './departures';
 import { listDirections, type RouteDirection } from './directions';
 
 export interface StopDepartures {
@@ -77,3 +83,14 @@ export const listNextDepartures = (timetable: Timetable, zone: Zone, now: Instan
   listRouteStatuses(timetable, zone, now)
     .flatMap(({ next }) => next ?? [])
     .sort(compareDepartures);
+
+/** The start of the next trip on any of `routes`, on any day of the timetable. */
+export function findNextTripStart({ days, routes }: RouteSchedules, now: Instant): Departure | undefined {
+  const tripStarts = routes.flatMap((route) => {
+    const firstStopIds = new Set(route.patterns.flatMap(({ calls }) => calls.find(canBoard)?.stopId ?? []));
+    return [...firstStopIds].flatMap(
+      (stopId) => listDepartures({ days, routes: [route] }, stopId, now)[0] ?? [],
+    );
+  });
+  return tripStarts.sort(compareDepartures)[0];
+}

@@ -1,5 +1,5 @@
 import type { CampusFormat } from '../../campus-format';
-import { type Instant, MINUTE } from '../../campus-time';
+import { dateAt, type Instant, MINUTE, type Zone } from '../../campus-time';
 import type { Departure } from './departures';
 
 export const NO_MORE_DEPARTURES = 'No more departures today';
@@ -17,6 +17,10 @@ export const formatDepartureTime = ({ departsAt, approximate }: Departure, forma
 /** For sentences and screen readers, which skip "~". */
 export const describeDepartureTime = ({ departsAt, approximate }: Departure, format: CampusFormat): string =>
   `${approximate ? 'about ' : ''}${format.time(departsAt)}`;
+
+/** Such as "Next bus: Tomorrow at 8:00 AM". */
+export const describeNextBus = (next: Departure, zone: Zone, format: CampusFormat, now: Instant): string =>
+  `Next bus: ${format.day(dateAt(zone, next.departsAt), now)} at ${describeDepartureTime(next, format)}`;
 
 /** Such as "in 4 min". Undefined from an hour ahead, where the clock time reads better. */
 export function describeWait({ departsAt }: Departure, now: Instant): string | undefined {

@@ -1,6 +1,6 @@
 import { eventContent } from '@campus/core/features/events/content';
 import type { Feature } from '../../feature';
-import { unmatchedPlaces } from './findings';
+import { findEndedCalendar, unmatchedPlaces } from './findings';
 import { eventsImport } from './import-events';
 import { eventRoutes } from './routes';
 import { createEvents } from './tables';
@@ -10,5 +10,5 @@ export const events: Feature = {
   routes: eventRoutes,
   content: [{ type: eventContent }],
   importKinds: [eventsImport],
-  findings: unmatchedPlaces,
+  findings: async (context) => [...(await findEndedCalendar(context)), ...(await unmatchedPlaces(context))],
 };

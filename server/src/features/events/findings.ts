@@ -1,8 +1,11 @@
+import { isoInstant } from '@campus/core/campus-time';
 import type { Finding } from '@campus/core/content/finding';
 import { sql } from 'kysely';
+import { isLive } from '../../content/content-table';
 import type { Context } from '../../context';
 import { loadPlaceMatcher } from '../buildings/match-place';
 import { comingValues } from './coming-values';
+import { endsAt } from './tables';
 
 const PLACES_LISTED = 50;
 const NOT_A_BUILDING =
@@ -25,4 +28,24 @@ export async function unmatchedPlaces({ db, clock }: Context): Promise<Finding[]
       link: '/events',
       alias: { type: 'buildings', text: value },
     }));
+}
+
+/** Reports a calendar whose events have all ended. A campus with no events at all gets no finding. */
+export async function findEndedCalendar({ db, clock }: Context): Promise<Finding[]> {
+  const now = clock.now();
+  const { rows } = await sql<{ ended: boolean | null }>`
+    select max(${endsAt}) < ${isoInstant(now)} as ended from events where ${isLive('events', now)}
+  `.execute(db);
+  if (!rows[0]?.ended) return [];
+  return [
+    {
+      key: 'no upcoming events',
+      group: 'Calendars that have run out',
+      area: 'events',
+      urgent: false,
+      title: 'Campus events',
+      detail: 'Every event has ended, so the app lists none. Add a feed, or upload a newer calendar.',
+      link: '/feeds',
+    },
+  ];
 }

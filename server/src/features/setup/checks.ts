@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Person } from '@campus/core/adapter';
+import { dateAt, timeAt } from '@campus/core/campus-time';
 import * as z from 'zod/mini';
 import { type Campus, readCampus } from '../../campus-folder';
 import type { WithStore } from '../../cli/open-store';
@@ -11,6 +12,7 @@ import { mailerFromSettings } from '../../services/mailer';
 import { UPSTREAM_TIMEOUT_MS } from '../../services/upstream';
 import { type Environment, readEnvironment, serverSettings, SetupError } from '../../settings';
 import { readBaseMap } from '../map/map-file';
+import { checkClasses } from './check-classes';
 import { checkTimetable } from './check-timetable';
 
 export interface CheckInput {
@@ -51,6 +53,13 @@ async function checkCampusDirectory({ environment }: CheckInput): Promise<string
   return `${campus.profile.name}, ${campus.zone.name}, ${campus.profile.currency}.`;
 }
 
+/** Node bundles its zone rules, and the server has no newer copy to compare them with. */
+async function describeCampusTime({ environment }: CheckInput): Promise<string> {
+  const { zone } = await loadCampus(environment);
+  const now = clock.now();
+  return `It is ${dateAt(zone, now)} ${timeAt(zone, now)} on campus, by Node's zone rules ${process.versions.tz}. If it isn't, upgrade Node.`;
+}
+
 async function checkSignOn({ environment }: CheckInput): Promise<string | undefined> {
   const identity = await identityFromSettings(readEnvironment(serverSettings, environment), environment);
   return identity?.check();
@@ -76,6 +85,7 @@ export const checks: readonly Check[] = [
     run: ({ environment }) => `PUBLIC_URL is ${readEnvironment(serverSettings, environment).PUBLIC_URL}.`,
   },
   { subject: 'Campus', run: checkCampusDirectory },
+  { subject: 'Clock', run: describeCampusTime },
   {
     subject: 'Database',
     run: ({ withStore }) => withStore(() => Promise.resolve('Connected and migrated.')),
@@ -115,5 +125,10 @@ export const checks: readonly Check[] = [
     run: ({ withStore }) => withStore(checkTimetable),
     setupHint:
       'Put GTFS files in CAMPUS_DIR/gtfs and start the server, or run: npm run campus -- import shuttles FILE',
+  },
+  {
+    subject: 'Classes',
+    run: ({ withStore, studentId }) => withStore((store) => checkClasses(store, studentId)),
+    setupHint: 'No one has a schedule. See docs/data/registrar.md.',
   },
 ];

@@ -32,6 +32,31 @@ function discover(settings: OidcSettings): Promise<openid.Configuration> {
     });
 }
 
+function isClientRejection(error: unknown): boolean {
+  if (error instanceof openid.WWWAuthenticateChallengeError) return true;
+  return (
+    error instanceof openid.ResponseBodyError &&
+    ['invalid_client', 'unauthorized_client'].includes(error.error)
+  );
+}
+
+/** Redeems a code that was never issued. A provider that accepts the client answers `invalid_grant`. */
+async function checkClientCredentials(provider: openid.Configuration, redirectUri: string): Promise<void> {
+  try {
+    await openid.genericGrantRequest(provider, 'authorization_code', {
+      code: 'campus-doctor',
+      code_verifier: openid.randomPKCECodeVerifier(),
+      redirect_uri: redirectUri,
+    });
+  } catch (error) {
+    if (isClientRejection(error))
+      throw new SetupError(
+        'The provider rejected the client. Compare OIDC_CLIENT_ID, OIDC_CLIENT_SECRET and OIDC_CLIENT_AUTH with its registration.',
+      );
+    if (!(error instanceof openid.ResponseBodyError)) throw error;
+  }
+}
+
 export function oidcProvider(settings: OidcSettings, publicUrl: string): IdentityProvider {
   const redirectUri = publicUrl + answerOidc.path;
   const configuration = providerDetails(() => discover(settings));
@@ -79,7 +104,9 @@ export function oidcProvider(settings: OidcSettings, publicUrl: string): Identit
       return identityOf(settings, claims.iss, subject, { ...more, ...claims });
     },
     async check() {
-      const { issuer } = (await discover(settings)).serverMetadata();
+      const provider = await discover(settings);
+      await checkClientCredentials(provider, redirectUri);
+      const { issuer } = provider.serverMetadata();
       return `OpenID Connect at ${issuer}, which must allow the redirect address ${redirectUri}`;
     },
   };

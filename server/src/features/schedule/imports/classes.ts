@@ -1,10 +1,19 @@
 import { sql } from 'kysely';
 import { copyRows } from '../../../imports/copy-rows';
-import type { ImportKind } from '../../../imports/import-kind';
+import type { Importing, ImportKind } from '../../../imports/import-kind';
+import type { SectionKey } from '../tables';
+import { describeUndatedTerm, listUndatedTerms } from '../undated-terms';
 import { classColumns, readClasses } from './read-classes';
 import { replaceByTerm } from './replace-by-term';
 
 const untimed = { weekday: null, startTime: null, endTime: null };
+
+async function reportUndatedTerms({ db, reading }: Importing, sections: SectionKey[]): Promise<void> {
+  const importedTerms = new Set(sections.map(({ term }) => term));
+  for (const term of await listUndatedTerms(db, reading.now)) {
+    if (importedTerms.has(term)) reading.report({ advisory: true, cause: describeUndatedTerm(term) });
+  }
+}
 
 export const classesImport: ImportKind = {
   name: 'classes',
@@ -34,11 +43,13 @@ export const classesImport: ImportKind = {
       JSON.stringify(record),
       cancelled,
     ]);
-    return replaceByTerm(importing, {
+    const changes = await replaceByTerm(importing, {
       table: 'sections',
       key: ['term', 'section'],
       values: ['record'],
       name: sql`format('%s (%s)', coalesce(record, (was).record) ->> 'code', section)`,
     });
+    await reportUndatedTerms(importing, sections);
+    return changes;
   },
 };

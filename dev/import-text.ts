@@ -2,6 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Context } from '@campus/server/context';
+import { getImportKind } from '@campus/server/feature';
 import type { ImportChanges } from '@campus/server/imports/import-kind';
 import type { Problem } from '@campus/server/imports/reading';
 import { type ImportRequest, runImport } from '@campus/server/imports/run-import';
@@ -14,12 +15,12 @@ export async function withFile<T>(
   contents: Contents,
   work: (file: ImportRequest['file']) => Promise<T>,
 ): Promise<T> {
-  const folder = await mkdtemp(join(tmpdir(), 'campus-'));
+  const directory = await mkdtemp(join(tmpdir(), 'campus-'));
   try {
-    await writeFile(join(folder, name), contents);
-    return await work({ name, path: join(folder, name) });
+    await writeFile(join(directory, name), contents);
+    return await work({ name, path: join(directory, name) });
   } finally {
-    await rm(folder, { recursive: true });
+    await rm(directory, { recursive: true });
   }
 }
 
@@ -31,10 +32,7 @@ export async function importText(
   contents: Contents,
   options: ImportOptions = {},
 ): Promise<ImportChanges & { problems: Problem[] }> {
-  const kind = context.features
-    .flatMap(({ importKinds = [] }) => importKinds)
-    .find(({ name }) => name === kindName);
-  if (!kind) throw new Error(`There is no import of ${kindName}.`);
+  const kind = getImportKind(context.features, kindName);
   const problems: Problem[] = [];
   const changes = await withFile(fileName, contents, (file) =>
     runImport(context, {

@@ -31,7 +31,7 @@ export type RichText = Block[];
 /** Formatted text as a flat list of blocks, which the app draws with its own components. */
 export const richText: z.ZodMiniType<RichText> = tolerantList(richTextBlock);
 
-export function textOfBlock(block: Block): string {
+function textOfBlock(block: Block): string {
   return block.kind === 'picture' ? '' : block.spans.map(({ text }) => text).join('');
 }
 

@@ -28,3 +28,17 @@ export interface Feature {
   /** Deletes personal rows that have no cascading foreign key to `users`. Runs in the deletion's transaction. */
   erasePersonalData?: (transaction: Db, user: Pick<Viewer, 'universityId'>) => Promise<unknown>;
 }
+
+export function listContent(features: readonly Feature[]): StoredContent[] {
+  return features.flatMap(({ content = [] }) => content);
+}
+
+export function listImportKinds(features: readonly Feature[]): ImportKind[] {
+  return features.flatMap(({ importKinds = [] }) => importKinds);
+}
+
+export function getImportKind(features: readonly Feature[], name: string): ImportKind {
+  const kind = listImportKinds(features).find((candidate) => candidate.name === name);
+  if (!kind) throw new Error(`No import kind is named "${name}".`);
+  return kind;
+}

@@ -41,12 +41,20 @@ export const secureUrl = z
   );
 
 const portNumber = z.pipe(z.coerce.number('must be a port number'), z.int().check(z.gte(0), z.lte(65_535)));
-const commaSeparatedList = z.transform((list: string) =>
-  list
-    .split(',')
-    .map((item) => item.trim())
-    .filter(Boolean),
-);
+
+/** A comma-separated setting. */
+export function createListSetting(defaultValue: string): z.ZodMiniType<string[]> {
+  return z.pipe(
+    z._default(z.string(), defaultValue),
+    z.transform((list) =>
+      list
+        .split(',')
+        .map((item) => item.trim())
+        .filter(Boolean),
+    ),
+  );
+}
+
 const proxyAddress = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal(['loopback', 'uniquelocal'])],
   'must list addresses or ranges, such as 10.0.0.0/8',
@@ -76,11 +84,11 @@ export const serverSettings = z.extend(storageSettings, {
   PORT: z._default(portNumber, 3000),
   HOST: z._default(z.string(), '0.0.0.0'),
   /** The proxies whose X-Forwarded-For header is trusted. */
-  TRUST_PROXY: z.pipe(z.pipe(z._default(z.string(), 'loopback'), commaSeparatedList), z.array(proxyAddress)),
+  TRUST_PROXY: z.pipe(createListSetting('loopback'), z.array(proxyAddress)),
   METRICS_PORT: z.optional(portNumber),
   METRICS_HOST: z._default(z.string(), '127.0.0.1'),
   /** Private-network hosts that feeds may be fetched from. */
-  FEED_ALLOWED_HOSTS: z.pipe(z._default(z.string(), ''), commaSeparatedList),
+  FEED_ALLOWED_HOSTS: createListSetting(''),
   LOG_LEVEL: z._default(z.enum(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
 });
 export type Settings = z.infer<typeof serverSettings>;

@@ -75,11 +75,11 @@ export async function startCampus({
         .execute();
       await context.changes.caughtUp();
     },
-    async runJob(name: string, payload: unknown = {}) {
+    async runJob(name: string) {
       const job = context.features
         .flatMap(({ jobs = [] }) => jobs)
         .find((candidate) => candidate.name === name);
-      await job!.run(context, payload);
+      await job!.run(context);
       await context.changes.caughtUp();
     },
     async close() {

@@ -35,6 +35,8 @@ export function endpoint<A extends Access, I extends z.ZodMiniObject, O extends 
   return definition;
 }
 
+export const CSV_MEDIA_TYPE = 'text/csv; charset=utf-8';
+
 export const PATH_PARAMETER = /:(\w+)/g;
 
 export function hasJsonBody({ method, takesFile }: Endpoint): boolean {

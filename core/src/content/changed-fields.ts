@@ -1,6 +1,6 @@
 import type { Values } from './entry';
 
-export function isBlank(value: unknown): boolean {
+function isBlank(value: unknown): boolean {
   return value == null || value === '' || (Array.isArray(value) && value.length === 0);
 }
 

@@ -96,6 +96,11 @@ export function contentId(key: string): string {
   return hash('sha256', key, 'base64url').slice(0, 16);
 }
 
+/** The `set` assignments that start a new version of a row, which moves the previous one into the history. */
+export function incrementVersion(now: Instant, updatedBy: string): RawBuilder<unknown> {
+  return sql`version = version + 1, updated_at = ${new Date(now)}, updated_by = ${updatedBy}`;
+}
+
 /** The condition under which the app may show a row. */
 export function isLive(name: ContentName, now: Instant): RawBuilder<boolean> {
   const row = sql.table(name);

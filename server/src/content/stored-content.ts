@@ -9,7 +9,7 @@ import type { ContentName } from './content-table';
 export interface StoredContent {
   type: ContentType<ContentName>;
   /** Runs inside the transaction of each change that an editor makes to a record. An `ApiError` refuses it. */
-  afterChange?: (context: Context, transaction: Db, id: string) => Promise<void>;
+  afterChange?: (context: Context, transaction: Db) => Promise<void>;
   /** The key that an import would give the record, so that one made by hand is not doubled by a later file. */
   keyOf?(fields: object): string;
   /** The rows that an editor may see and change, where each record belongs to an area of its own. */

@@ -1,7 +1,6 @@
-import { EventEmitter } from 'node:events';
 import { type Kysely, sql } from 'kysely';
 import pg from 'pg';
-import { CONNECT_TIMEOUT_MS, type Db, type Tables } from './database';
+import { CONNECT_TIMEOUT_MS, type Tables } from './database';
 
 const CHANNEL = 'campus_changed';
 const RETRY_MS = 500;
@@ -12,8 +11,6 @@ export type TableName = keyof Tables;
 export interface Changes {
   /** A number that grows whenever one of the tables may have changed. */
   stamp: (tables: readonly TableName[]) => number;
-  /** The listener gets no detail where none was sent, or where signals may have been missed. */
-  on: (table: TableName, listener: (detail: string | undefined) => void) => void;
   /** Resolves once the changes committed so far have been heard. */
   caughtUp: () => Promise<void>;
   close: () => Promise<void>;
@@ -29,13 +26,7 @@ export async function watchTable(db: Kysely<unknown>, table: TableName): Promise
   `.execute(db);
 }
 
-/** Sends a signal by hand, with a detail such as the id of what changed. */
-export async function signalChange(db: Db, table: TableName, detail: string): Promise<void> {
-  await sql`select pg_notify(${CHANNEL}, ${`${table} ${detail}`})`.execute(db);
-}
-
 export async function listenForChanges(databaseUrl: string): Promise<Changes> {
-  const signals = new EventEmitter();
   const counts = new Map<string, number>();
   let gaps = 0;
   let client: pg.Client;
@@ -44,7 +35,6 @@ export async function listenForChanges(databaseUrl: string): Promise<Changes> {
 
   function noteGap(): void {
     gaps += 1;
-    for (const table of signals.eventNames()) signals.emit(table, undefined);
   }
 
   async function connect(): Promise<void> {
@@ -54,10 +44,8 @@ export async function listenForChanges(databaseUrl: string): Promise<Changes> {
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       query_timeout: CONNECT_TIMEOUT_MS,
     });
-    client.on('notification', ({ payload = '' }) => {
-      const [table = '', detail] = payload.split(' ');
+    client.on('notification', ({ payload: table = '' }) => {
       counts.set(table, (counts.get(table) ?? 0) + 1);
-      signals.emit(table, detail);
     });
     client.on('error', reconnectSoon);
     await client.connect();
@@ -76,7 +64,6 @@ export async function listenForChanges(databaseUrl: string): Promise<Changes> {
   await connect();
   return {
     stamp: (tables) => tables.reduce((sum, table) => sum + (counts.get(table) ?? 0), gaps),
-    on: (table, listener) => void signals.on(table, listener),
     // PostgreSQL delivers pending signals ahead of a query's reply.
     caughtUp: () => client.query('').then(() => undefined, noteGap),
     async close() {

@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { programs } from '@campus/core/features/accounts/sign-in-contract';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from './errors';
@@ -16,7 +17,7 @@ const pagePolicy = [
 
 /** Serves the built app under /app/ and the built console under /console/. */
 export async function serveBuiltPages(http: FastifyInstance, projectRoot: string): Promise<void> {
-  for (const program of ['app', 'console']) {
+  for (const program of programs) {
     const isAsset = (url: string): boolean => url.startsWith(`/${program}/assets/`);
     await http.register(
       async (pages) => {

@@ -1,6 +1,6 @@
 import type { ContentType } from '@campus/core/content/content-type';
 import { type RawBuilder, sql } from 'kysely';
-import { contentId, type ContentName } from '../content/content-table';
+import { contentId, type ContentName, incrementVersion } from '../content/content-table';
 import { copyRows } from './copy-rows';
 import {
   EXAMPLES_SHOWN,
@@ -71,7 +71,7 @@ async function storeRecords<Fields extends object>(
   const { getId = contentId, isFallback = false } = definition;
   const table = sql.table(definition.type.name);
   const now = new Date(reading.now);
-  const newVersion = sql`version = version + 1, updated_at = ${now}, updated_by = ${actor}`;
+  const newVersion = incrementVersion(reading.now, actor);
   const tally = async (statement: RawBuilder<unknown>): Promise<Tally> => {
     const { rows } = await sql<{ name: string; count: number }>`
       with touched as (${statement} returning fields ->> ${definition.type.searchFields[0]} as name)

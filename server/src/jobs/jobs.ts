@@ -3,7 +3,7 @@ import { Logger, run, runMigrations, type Runner } from 'graphile-worker';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Context } from '../context';
-import { type Db, inTransaction } from '../db/database';
+import { inTransaction } from '../db/database';
 
 /** Work that one instance does in the background. A failed run is tried again later. */
 export interface Job {
@@ -12,7 +12,7 @@ export interface Job {
   repeats?: 'every-minute' | 'hourly' | 'nightly';
   /** Also runs when a server starts. */
   atStart?: boolean;
-  run: (context: Context, payload: unknown) => Promise<void>;
+  run: (context: Context) => Promise<void>;
 }
 
 const NIGHTLY_CAMPUS_TIME = '03:00';
@@ -23,11 +23,6 @@ export async function migrateJobQueue(pgPool: pg.Pool): Promise<void> {
     await sql`select pg_advisory_xact_lock(hashtext('job queue'))`.execute(db);
     await runMigrations({ pgPool, logger: new Logger(() => () => undefined) });
   });
-}
-
-/** Queues a job. In a transaction, it is queued only if that commits. */
-export async function addJob(db: Db, { name }: Job, payload: object): Promise<void> {
-  await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`.execute(db);
 }
 
 export async function runJobs(context: Context): Promise<Runner> {
@@ -44,9 +39,7 @@ export async function runJobs(context: Context): Promise<Runner> {
     concurrency: 2,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => log[String(level) === 'error' ? 'error' : 'debug'](message)),
-    taskList: Object.fromEntries(
-      jobs.map((job) => [job.name, (payload: unknown) => job.run(context, payload)]),
-    ),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, () => job.run(context)])),
     crontab:
       jobs
         .map(({ name, repeats }) => (repeats ? `${cron[repeats]} ${name} ?max=3&jobKey=${name}\n` : ''))

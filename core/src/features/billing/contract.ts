@@ -4,7 +4,7 @@ import { endpoint } from '../../api/endpoint';
 import { id, instant, isoDate, nothing } from '../../api/schemas';
 
 /** A negative amount is a payment or a credit. */
-export const billingTransaction = z.object({
+const billingTransaction = z.object({
   id,
   postedAt: isoDate,
   description: z.string(),

@@ -1,10 +1,9 @@
 import * as z from 'zod/mini';
-import { endpoint } from '../../api/endpoint';
+import { CSV_MEDIA_TYPE, endpoint } from '../../api/endpoint';
 import { document, id, instant, isoDate, nothing, requiredText } from '../../api/schemas';
 import { pointsBalance } from './contract';
 
 const access = 'editor:athletics';
-const CSV = 'text/csv; charset=utf-8';
 
 export const student = z.object({ userId: z.uuid() });
 const days = z.object({ from: isoDate, to: isoDate });
@@ -35,7 +34,7 @@ export const exportAttendance = endpoint({
   path: '/desk/attendance.csv',
   summary: 'Attendance by game, as a spreadsheet',
   output: document,
-  produces: CSV,
+  produces: CSV_MEDIA_TYPE,
 });
 
 export const exportAttendees = endpoint({
@@ -45,7 +44,7 @@ export const exportAttendees = endpoint({
   access,
   input: z.object({ gameId: id }),
   output: document,
-  produces: CSV,
+  produces: CSV_MEDIA_TYPE,
 });
 
 const deskStudent = z.extend(pointsBalance, {

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { endpoint } from '../../api/endpoint';
+import { CSV_MEDIA_TYPE, endpoint } from '../../api/endpoint';
 import { document, id, text } from '../../api/schemas';
 import type { ContentType } from '../../content/content-type';
 import { entry, publishing, revision, statuses } from '../../content/entry';
@@ -53,7 +53,7 @@ export function editingEndpoints({ name, fields, access }: ContentType) {
       access,
       input: selection,
       output: document,
-      produces: 'text/csv; charset=utf-8',
+      produces: CSV_MEDIA_TYPE,
     }),
     get: endpoint({
       method: 'GET',

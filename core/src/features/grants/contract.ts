@@ -15,8 +15,7 @@ export const getEditor = endpoint({
 });
 
 /** A `university` editor is known by university id. An `outside` one is known by e-mail, and signs in by code. */
-export const editorKinds = ['university', 'outside'] as const;
-export type EditorKind = (typeof editorKinds)[number];
+const editorKinds = ['university', 'outside'] as const;
 
 export const emailAddress = z.pipe(text(254).check(z.toLowerCase()), z.email('Enter an e-mail address'));
 

@@ -5,13 +5,13 @@ import { contentType } from '../../content/content-type';
 import { calendarKinds } from './contract';
 
 /** Of a class or a calendar entry. A longer run is a mistyped year. */
-export const LONGEST_RUN_DAYS = 550;
+const MAX_DURATION_DAYS = 550;
 
 /** What is wrong with a first and a last day, if anything. */
 export function faultOfDates(startDate: string, endDate: string): string | null {
   const days = daysBetween(startDate, endDate);
   if (days < 0) return 'The last day is before the first';
-  return days > LONGEST_RUN_DAYS ? `The last day is over ${LONGEST_RUN_DAYS} days after the first` : null;
+  return days > MAX_DURATION_DAYS ? `The last day is over ${MAX_DURATION_DAYS} days after the first` : null;
 }
 
 const academicDateFields = z

@@ -25,7 +25,6 @@ const classMeeting = z.object({
   endDate: isoDate,
   ...hoursAndPlace,
 });
-export type ClassMeeting = z.infer<typeof classMeeting>;
 
 /** A lecturer's change to the meeting that the timetable has at this date and time. */
 const classChange = z.object({
@@ -37,7 +36,7 @@ const classChange = z.object({
 });
 export type ClassChange = z.infer<typeof classChange>;
 
-export const enrollmentRoles = ['student', 'instructor'] as const;
+const enrollmentRoles = ['student', 'instructor'] as const;
 export type EnrollmentRole = (typeof enrollmentRoles)[number];
 
 const scheduledCourse = z.object({

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { type Area, areas, type EditorAccess } from '../../access';
-import { endpoint } from '../../api/endpoint';
+import { CSV_MEDIA_TYPE, endpoint } from '../../api/endpoint';
 import { document, instant, isoDate, nothing, requiredText } from '../../api/schemas';
 import { importReport } from '../../content/import-report';
 
@@ -76,7 +76,7 @@ export function createUploadEndpoints({ name, area }: { name: string; area: Area
       access,
       input: nothing,
       output: document,
-      produces: 'text/csv; charset=utf-8',
+      produces: CSV_MEDIA_TYPE,
     }),
     send: endpoint({
       method: 'POST',

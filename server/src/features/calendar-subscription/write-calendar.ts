@@ -4,7 +4,6 @@ import type { Schedule } from '@campus/core/features/schedule/contract';
 import { describeException, describePlace, describeStatus } from '@campus/core/features/schedule/wording';
 import ical, { type ICalEventData, ICalEventStatus, ICalEventTransparency } from 'ical-generator';
 import type { Campus } from '../../campus-folder';
-import { formatOf } from '../schedule/format-of';
 import { contentId } from '../../content/content-table';
 
 const REFRESH_SECONDS = 3600;
@@ -15,7 +14,7 @@ const prefixes: Partial<Record<ClassSession['status'], string>> = {
 
 /** Each meeting is an event of its own in UTC, which every calendar reads alike, unlike rules with exceptions. */
 export function writeCalendar(schedule: Schedule, campus: Campus, host: string, now: Instant): string {
-  const format = formatOf(campus);
+  const { format } = campus;
   const identity = (key: string): Pick<ICalEventData, 'id' | 'stamp'> => ({
     id: `${contentId(key)}@${host}`,
     stamp: new Date(now),

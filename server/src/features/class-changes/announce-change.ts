@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { CampusFormat } from '@campus/core/campus-format';
 import type { PlannedMeeting } from '@campus/core/features/schedule/class-days';
 import { describeDifference, describePlace } from '@campus/core/features/schedule/wording';
-import { formatOf } from '../schedule/format-of';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import type { Viewer } from '../../http/gate';
@@ -42,7 +41,7 @@ export async function announceChange(
     .where('status', '=', 'enrolled')
     .where('universityId', '<>', viewer.universityId)
     .execute();
-  const [title, body] = wordingOf(meeting, formatOf(campus));
+  const [title, body] = wordingOf(meeting, campus.format);
   await announceTo(
     transaction,
     people.map(({ universityId }) => universityId),

@@ -3,7 +3,6 @@ import { changeClass, undoClassChange } from '@campus/core/features/class-change
 import { endAfterMove, validateMove, isOver } from '@campus/core/features/class-changes/rules';
 import { describeDifference } from '@campus/core/features/schedule/wording';
 import { sql } from 'kysely';
-import { formatOf } from '../schedule/format-of';
 import type { Context } from '../../context';
 import { route, type Route } from '../../http/route';
 import { slotOf, timetableOf } from '../schedule/timetable';
@@ -21,7 +20,7 @@ export function classChangeRoutes(context: Context): Route[] {
         throw new ApiError('refused', moveError.message, { [moveError.field]: moveError.message });
       const movedTo = moveTo && { ...moveTo, endTime: endAfterMove(usual, moveTo.startTime) };
       const slot = movedTo && slotOf(movedTo, (await timetableOf(context)).placeOf);
-      if (slot && !describeDifference(slot, usual, formatOf(campus)))
+      if (slot && !describeDifference(slot, usual, campus.format))
         throw new ApiError('refused', 'Choose another room, day or time.');
 
       const change = { date: key.date, startTime: key.startTime, note };

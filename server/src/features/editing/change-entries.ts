@@ -3,8 +3,8 @@ import { ApiError } from '@campus/core/api/errors';
 import { overridesOf } from '@campus/core/content/changed-fields';
 import type { Entry, Publishing } from '@campus/core/content/entry';
 import type { Action } from '@campus/core/features/editing/contract';
-import { type RawBuilder, sql } from 'kysely';
-import { contentId } from '../../content/content-table';
+import { sql } from 'kysely';
+import { contentId, incrementVersion } from '../../content/content-table';
 import { notFound } from '../../http/errors';
 import { validate } from '../../http/validate';
 import type { Editing } from './editing';
@@ -12,9 +12,6 @@ import { readEntry, readRevisions } from './read-entries';
 import { statusAt } from './selection';
 
 type Contents = Publishing & { fields: object };
-
-const newVersion = ({ now, editor }: Editing): RawBuilder<unknown> =>
-  sql`version = version + 1, updated_at = ${new Date(now)}, updated_by = ${editor.name}`;
 
 /** Runs a change in one transaction. By the time that it returns, the app's next request sees it. */
 export async function inChange<T>(editing: Editing, work: (editing: Editing) => Promise<T>): Promise<T> {
@@ -33,7 +30,7 @@ async function finishChange(editing: Editing, id: string): Promise<Entry> {
     const expireAt = 'Choose a time after it starts to show';
     throw new ApiError('invalid_request', 'It would be hidden before it shows.', { expireAt });
   }
-  await editing.content.afterChange?.(editing.context, editing.db, id);
+  await editing.content.afterChange?.(editing.context, editing.db);
   return entry;
 }
 
@@ -47,7 +44,7 @@ export async function writeEntry(
   const { edits, cleared } = overridesOf(imported, { ...fields });
   await sql`
     update ${editing.table} set edits = ${JSON.stringify(edits)}, cleared = ${cleared}, draft = ${draft},
-      publish_at = ${publishAt}, expire_at = ${expireAt}, deleted_by = null, ${newVersion(editing)}
+      publish_at = ${publishAt}, expire_at = ${expireAt}, deleted_by = null, ${incrementVersion(editing.now, editing.editor.name)}
     where id = ${id}
   `.execute(editing.db);
   return finishChange(editing, id);
@@ -114,7 +111,7 @@ export async function actOnEntries(
     undelete: [sql`deleted_by = null`, sql`deleted_by is not null`],
   }[input.action];
   const { rows } = await sql<{ id: string }>`
-    update ${table} set ${assignment}, ${newVersion(editing)}
+    update ${table} set ${assignment}, ${incrementVersion(editing.now, editing.editor.name)}
     where id = any(${input.ids}) and ${appliesTo} and ${inReach} returning id
   `.execute(db);
   for (const { id } of rows) await finishChange(editing, id);

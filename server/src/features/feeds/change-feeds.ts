@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { ValidInput } from '@campus/core/api/endpoint';
 import { ApiError } from '@campus/core/api/errors';
-import { HOUR } from '@campus/core/campus-time';
+import { HOUR, isoInstant } from '@campus/core/campus-time';
 import type { previewFeed, updateFeed } from '@campus/core/features/feeds/contract';
 import type { FeedKind } from '@campus/core/features/feeds/kinds';
 import { sql } from 'kysely';
 import type { DatabaseError } from 'pg';
-import type { ContentName } from '../../content/content-table';
+import { type ContentName, incrementVersion } from '../../content/content-table';
 import type { Context } from '../../context';
 import type { Editor } from '../../http/gate';
 import { getSourceName } from './import-feed';
@@ -81,7 +81,7 @@ export async function deleteFeed(
   feed: FeedRow,
   content: 'keep' | 'delete',
 ): Promise<void> {
-  const now = new Date(clock.now());
+  const now = clock.now();
   const tableName = contentTables[feed.kind];
   const source = getSourceName(feed.id);
   await db.transaction().execute(async (transaction) => {
@@ -92,9 +92,9 @@ export async function deleteFeed(
       // Articles have no `startsAt`. Events and games that have started are kept.
       await sql`
         update ${table}
-        set deleted_by = 'source', version = version + 1, updated_at = ${now}, updated_by = ${editor.name}
+        set deleted_by = 'source', ${incrementVersion(now, editor.name)}
         where sources = array[${source}] and deleted_by is null
-          and coalesce(fields ->> 'startsAt' > ${now.toISOString()}, true)
+          and coalesce(fields ->> 'startsAt' > ${isoInstant(now)}, true)
       `.execute(transaction);
     }
     await sql`update ${table} set sources = array_remove(sources, ${source}) where ${source} = any(sources)`.execute(

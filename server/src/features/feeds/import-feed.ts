@@ -1,6 +1,7 @@
 import type { ImportReport } from '@campus/core/content/import-report';
 import { reportImport } from '../../content/report-import';
 import type { Context } from '../../context';
+import { getImportKind } from '../../feature';
 import { FEED_SOURCE_PREFIX, type ImportKind } from '../../imports/import-kind';
 import { ImportRefused } from '../../imports/reading';
 import type { ImportRequest } from '../../imports/run-import';
@@ -10,14 +11,6 @@ import type { FeedRow } from './tables';
 
 /** The feed's entry in the `sources` column of its records. */
 export const getSourceName = (feedId: string): string => FEED_SOURCE_PREFIX + feedId;
-
-function findImportKind({ features }: Context, name: string): ImportKind {
-  const kind = features
-    .flatMap(({ importKinds = [] }) => importKinds)
-    .find((candidate) => candidate.name === name);
-  if (!kind) throw new Error(`No import kind is named "${name}".`);
-  return kind;
-}
 
 function importBody(
   context: Context,
@@ -36,7 +29,7 @@ export function importFeed(
   body: Buffer,
   confirmRemoval: boolean,
 ): Promise<ImportReport> {
-  const kind = findImportKind(context, feed.kind);
+  const kind = getImportKind(context.features, feed.kind);
   const store: ImportKind['store'] = async (importing) => {
     // The row lock orders this import against `deleteFeed`, so no record is left owned by a removed feed.
     await importing.db
@@ -63,7 +56,7 @@ export async function dryRunFeed(
     const download = await downloadFeed(context, feed);
     if (!download) throw new Error('downloadFeed returned null for an unconditional request.');
     const request = {
-      kind: findImportKind(context, feed.kind),
+      kind: getImportKind(context.features, feed.kind),
       source: getSourceName('preview'),
       dryRun: true,
     };

@@ -3,7 +3,6 @@ import { dateAt, daysBetween, type Instant, type IsoDate } from '@campus/core/ca
 import { listDates } from '@campus/core/features/schedule/class-days';
 import { sql } from 'kysely';
 import type { Campus } from '../../campus-folder';
-import { formatOf } from './format-of';
 import { liveRecords } from '../../content/content-table';
 import type { Db } from '../../db/database';
 import { announceToAll } from '../announcements/announce';
@@ -25,7 +24,7 @@ export async function announceClosures(db: Db, campus: Campus, now: Instant): Pr
   const reopened = new Set(announced);
 
   async function announce(dates: IsoDate[], title: string, body: string): Promise<void> {
-    const written = dates.map((date) => formatOf(campus).date(date));
+    const written = dates.map((date) => campus.format.date(date));
     const unbroken = daysBetween(dates[0] ?? today, dates.at(-1) ?? today) === dates.length - 1;
     const when =
       dates.length > 3 || (unbroken && dates.length > 1)

@@ -6,6 +6,7 @@ import {
   UPLOAD_LIMIT_MB,
 } from '@campus/core/features/uploads/contract';
 import type { Context } from '../../context';
+import { listImportKinds } from '../../feature';
 import { route, type Route } from '../../http/route';
 import { sentFile } from '../../http/sent-file';
 import type { ImportKind } from '../../imports/import-kind';
@@ -52,7 +53,7 @@ function createKindRoutes(context: Context, kind: ImportKind): Route[] {
 }
 
 export function createUploadRoutes(context: Context): Route[] {
-  const kinds = context.features.flatMap(({ importKinds = [] }) => importKinds);
+  const kinds = listImportKinds(context.features);
   return [
     route(listUploadKinds, async ({ editor }) => {
       const permittedKinds = kinds.filter(({ area }) => grantsAllow(editor, `editor:${area}`));

@@ -8,7 +8,6 @@ import {
   type WaitlistAlert,
 } from '@campus/core/features/waitlists/rules';
 import { sql } from 'kysely';
-import { formatOf } from '../schedule/format-of';
 import { readFlags } from '../../content/flags';
 import type { Importing } from '../../imports/import-kind';
 import { type AddressedMessage, announceEach } from '../announcements/announce';
@@ -50,7 +49,7 @@ export async function announceWaitlistNews({ db, campus, reading: { now } }: Imp
     where outcome in ('added', 'changed') and (status = 'offered' or (was).status <> 'enrolled')
   `.execute(db);
 
-  const format = formatOf(campus);
+  const { format } = campus;
   const messages = rows.flatMap(
     ({ universityId, course, statusBefore, positionBefore, ...row }): AddressedMessage[] => {
       const after = { ...row, offerExpiresAt: row.offerExpiresAt?.toISOString() ?? null };

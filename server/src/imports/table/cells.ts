@@ -4,6 +4,14 @@ import { BadCell, type CellReader } from './columns';
 /** One line of text. */
 export const text: CellReader<string> = (cell) => cell.replace(/\s{2,}|[\n\t]/g, ' ');
 
+/** Refuses a cell longer than `maxLength`, and otherwise applies `read`. */
+export function limitLength<T>(maxLength: number, read: CellReader<T>): CellReader<T> {
+  return (cell) => {
+    if (cell.length > maxLength) throw new BadCell(`It is longer than ${maxLength} characters.`);
+    return read(cell);
+  };
+}
+
 export const paragraphs: CellReader<string> = (cell) => cell;
 
 /** Items parted by semicolons, bars or line breaks. A comma can be part of a name. */

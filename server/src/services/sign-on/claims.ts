@@ -1,23 +1,18 @@
 import { type Role, roles } from '@campus/core/access';
 import * as z from 'zod/mini';
+import { createListSetting } from '../../settings';
 import type { Identity } from '../identity';
-
-const list = (fallback: string): z.ZodMiniType<string[]> =>
-  z.pipe(
-    z._default(z.string(), fallback),
-    z.transform((text) => text.split(',').flatMap((item) => item.trim() || [])),
-  );
 
 /** Names in a list are tried in turn, but roles are gathered from all of theirs. */
 export const claimSettings = z.object({
-  SIGN_ON_ID_CLAIM: list('eduPersonUniqueId'),
-  SIGN_ON_NAME_CLAIM: list('displayName,name'),
-  SIGN_ON_EMAIL_CLAIM: list('mail,email'),
-  SIGN_ON_ROLES_CLAIM: list('eduPersonAffiliation,eduPersonScopedAffiliation,roles'),
-  SIGN_ON_STUDENT_VALUES: list('student'),
-  SIGN_ON_STAFF_VALUES: list('faculty,staff,employee'),
-  SIGN_ON_ALUMNI_VALUES: list('alum,alumni'),
-  SIGN_ON_DOMAINS: list(''),
+  SIGN_ON_ID_CLAIM: createListSetting('eduPersonUniqueId'),
+  SIGN_ON_NAME_CLAIM: createListSetting('displayName,name'),
+  SIGN_ON_EMAIL_CLAIM: createListSetting('mail,email'),
+  SIGN_ON_ROLES_CLAIM: createListSetting('eduPersonAffiliation,eduPersonScopedAffiliation,roles'),
+  SIGN_ON_STUDENT_VALUES: createListSetting('student'),
+  SIGN_ON_STAFF_VALUES: createListSetting('faculty,staff,employee'),
+  SIGN_ON_ALUMNI_VALUES: createListSetting('alum,alumni'),
+  SIGN_ON_DOMAINS: createListSetting(''),
   SIGN_ON_SUBJECT_CLAIM: z.optional(z.string()),
   SIGN_ON_DAYS: z._default(z.coerce.number('must be a number of days').check(z.gte(1), z.lte(365)), 30),
 });

@@ -8,12 +8,12 @@ import { missingColumns, readTable, type Table } from '../../../imports/table/re
 import { isOnline } from '../class-places';
 import { courseIdOf, type OwnDates, type Section, type SectionRecord, type StoredMeeting } from '../tables';
 import { classTime, MIDNIGHT, timeRange, unlessTba, weekdays } from './class-cells';
-import { sectionColumns, textUpTo } from './section-columns';
+import { createTextReader, sectionColumns } from './section-columns';
 
 const MOST_MEETINGS = 200;
 const CANCELLED = /^(cancel|x$)/i;
 
-const readLocationText = textUpTo(120);
+const readLocationText = createTextReader(120);
 
 /** Reads "TBA" as empty, but keeps "Online", which marks the section as online. */
 const readLocation: CellReader<string | null> = (cell) =>
@@ -21,15 +21,15 @@ const readLocation: CellReader<string | null> = (cell) =>
 
 export const classColumns = {
   ...sectionColumns,
-  code: optional(['Course', 'Course code', 'Class code'], textUpTo(40), 'CS 240'),
-  subject: optional(['Subject', 'Subject code', 'Subj'], textUpTo(100)),
+  code: optional(['Course', 'Course code', 'Class code'], createTextReader(40), 'CS 240'),
+  subject: optional(['Subject', 'Subject code', 'Subj'], createTextReader(100)),
   number: optional(
     ['Course number', 'Catalog nbr', 'Catalog number', 'Catalog', 'Crse', 'Number'],
-    textUpTo(20),
+    createTextReader(20),
   ),
   title: expected(
     ['Title', 'Course title', 'Class title', 'Course name', 'Descr', 'Name'],
-    textUpTo(200),
+    createTextReader(200),
     'Data Structures',
   ),
   days: expected(
@@ -51,7 +51,7 @@ export const classColumns = {
   endDate: optional(['End date', 'Last day'], date, '2027-05-04'),
   instructor: optional(
     ['Instructor', 'Instructors', 'Primary instructor', 'Faculty', 'Lecturer'],
-    textUpTo(1000),
+    createTextReader(1000),
     'Alex Rivera',
   ),
   status: optional(['Status', 'Section status', 'Class status', 'Class stat'], text, 'Open'),

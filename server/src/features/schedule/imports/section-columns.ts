@@ -1,12 +1,7 @@
-import { text } from '../../../imports/table/cells';
+import { limitLength, text } from '../../../imports/table/cells';
 import { BadCell, type CellReader, required } from '../../../imports/table/columns';
 
-export function textUpTo(length: number): CellReader<string> {
-  return (cell) => {
-    if (cell.length > length) throw new BadCell(`It is longer than ${length} characters.`);
-    return text(cell);
-  };
-}
+export const createTextReader = (maxLength: number): CellReader<string> => limitLength(maxLength, text);
 
 const PLAIN_KEY = /^[\w-]+$/;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
@@ -14,7 +9,7 @@ const FORMATTED_INTEGER = /^(\d+|\d{1,3}(?:,\d{3})+)(?:\.00?)?$/;
 
 /** Reads a join key. Undoes number formatting such as 202,710 or 202710.0, so that the key matches across files. */
 export function createKeyReader(maxLength: number): CellReader<string> {
-  const readText = textUpTo(maxLength);
+  const readText = createTextReader(maxLength);
   return (cell) => {
     if (cell.length <= maxLength && PLAIN_KEY.test(cell)) return cell;
     const key = readText(cell).normalize('NFKC');

@@ -1,14 +1,11 @@
-import { decimal } from '../../../imports/table/cells';
+import { decimal, limitLength } from '../../../imports/table/cells';
 import { BadCell, type CellReader } from '../../../imports/table/columns';
 import type { FeedFileName } from './feed-files';
 import { type Feed, reportIn } from './feed-table';
 
-const LONGEST_TEXT = 200;
+const MAX_TEXT_LENGTH = 200;
 
-export const label: CellReader<string> = (cell) => {
-  if (cell.length > LONGEST_TEXT) throw new BadCell(`It is longer than ${LONGEST_TEXT} characters.`);
-  return cell;
-};
+export const label = limitLength(MAX_TEXT_LENGTH, (cell) => cell);
 
 export const count: CellReader<number> = (cell) => {
   if (!/^\d{1,9}(\.0+)?$/.test(cell)) throw new BadCell(`"${cell}" is not a whole number.`);

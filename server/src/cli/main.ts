@@ -14,11 +14,14 @@ addImportCommands(
 );
 for (const feature of features) feature.commands?.(program, withStore);
 
+// A reader such as `head` may close the pipe early, which is not a failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code === 'EPIPE') process.exit();
+});
+
 try {
   await program.parseAsync();
 } catch (error) {
-  // A reader such as `head` may close the pipe early, which is no fault.
-  if ((error as NodeJS.ErrnoException).code === 'EPIPE') process.exit();
   console.error(error instanceof ImportRefused || error instanceof SetupError ? error.message : error);
   process.exitCode = 1;
 }

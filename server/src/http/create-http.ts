@@ -1,6 +1,7 @@
 import cookie from '@fastify/cookie';
 import formBody from '@fastify/formbody';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import pino from 'pino';
 import type { Settings } from '../settings';
 import { notFound, sendError } from './errors';
 
@@ -17,14 +18,20 @@ const defaultHeaders = {
   'x-content-type-options': 'nosniff',
 };
 
+// A write for each line would cost a tenth of a cached reply's CPU time. pino flushes the buffer at exit.
+const logStream = pino.destination({ sync: false, minLength: 4096, periodicFlush: 100 });
+
 export async function createHttp(settings: Settings): Promise<FastifyInstance> {
   const http = Fastify({
     logger: {
       level: settings.LOG_LEVEL,
+      stream: logStream,
       // A database error's other properties quote the row, which may be personal.
       serializers: { err: ({ name, message, stack = '' }) => ({ type: name, message, stack }) },
     },
     logController: new LogController({ disableRequestLogging: true }),
+    // No log line carries a request id, so requests share one logger.
+    childLoggerFactory: (logger) => logger,
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -11,7 +11,12 @@ import { computeEtag, matchesEtag } from './etag';
 import type { Route } from './route';
 
 const INPUTS_HELD_PER_ROUTE = 200;
-const encodings: ('br' | 'gzip')[] = ['br', 'gzip'];
+
+/** By Accept-Encoding header. Clients send only a few distinct values. */
+const preferredEncodings = new LRUCache<string, 'br' | 'gzip' | 'identity'>({
+  max: 100,
+  memoMethod: (header) => negotiate(header, ['br', 'gzip']) ?? 'identity',
+});
 
 interface HeldReply {
   etag: string;
@@ -67,10 +72,12 @@ export function heldRoute<E extends Endpoint<'public'>>(
       if (held instanceof ApiError) throw held;
       reply.headers({ etag: held.etag, 'cache-control': 'public, no-cache', vary: 'accept-encoding' });
       if (matchesEtag(request, held.etag)) return reply.code(304).send();
-      const encoding = held.br && negotiate(request.headers['accept-encoding'] ?? '', encodings);
-      if (encoding) reply.header('content-encoding', encoding);
+      const encoding = held.br
+        ? preferredEncodings.memo(request.headers['accept-encoding'] ?? '')
+        : 'identity';
+      if (encoding !== 'identity') reply.header('content-encoding', encoding);
       reply.type(type);
-      return held[encoding ?? 'identity'];
+      return held[encoding];
     },
   };
 }

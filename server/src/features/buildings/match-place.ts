@@ -1,8 +1,9 @@
 import type { Instant } from '@campus/core/campus-time';
 import type { Building } from '@campus/core/features/buildings/contract';
 import { searchText } from '@campus/core/search-text';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { liveRecords } from '../../content/content-table';
+import { isLive } from '../../content/content-table';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 
@@ -85,8 +86,36 @@ export function placeMatcher(buildings: readonly Named[]): MatchPlace {
   return (text) => found.memo(text).place;
 }
 
+export interface PlaceIndex {
+  matchPlace: MatchPlace;
+  codesById: ReadonlyMap<string, string>;
+}
+
+const cachedIndexes = new WeakMap<Db, { json: string; index: PlaceIndex }>();
+
+/** Returns the same object, with its memoized matches, until a live building's code, name or aliases change. */
+export async function loadPlaceIndex(db: Db, now: Instant): Promise<PlaceIndex> {
+  const { rows } = await sql<{ json: string | null }>`
+    select json_agg(json_build_object(
+      'id', id, 'code', fields -> 'code', 'name', fields -> 'name', 'aliases', fields -> 'aliases'
+    ) order by id)::text as json
+    from buildings where ${isLive('buildings', now)}
+  `.execute(db);
+  const json = rows[0]?.json ?? '[]';
+  const cached = cachedIndexes.get(db);
+  if (cached?.json === json) return cached.index;
+
+  const buildings = JSON.parse(json) as Named[];
+  const index = {
+    matchPlace: placeMatcher(buildings),
+    codesById: new Map(buildings.map(({ id, code }) => [id, code])),
+  };
+  cachedIndexes.set(db, { json, index });
+  return index;
+}
+
 export async function loadPlaceMatcher(db: Db, now: Instant): Promise<MatchPlace> {
-  return placeMatcher(await liveRecords(db, 'buildings', now));
+  return (await loadPlaceIndex(db, now)).matchPlace;
 }
 
 /** Places are matched when they are read, so files load in any order and a new alias applies at once. */

@@ -4,6 +4,7 @@ import { getCheckInOffer } from '@campus/core/features/check-in/rules';
 import { sql } from 'kysely';
 import { isLive } from '../../content/content-table';
 import type { Store } from '../../context';
+import { exportCsv } from '../../imports/table/export-csv';
 import { writeCsv } from '../../imports/table/write-csv';
 import { withVenues } from '../athletics/load-games';
 import { startsAt } from '../events/tables';
@@ -61,21 +62,17 @@ export async function attendanceCsv(store: Store, days: Days): Promise<string> {
   ]);
 }
 
-export async function attendeesCsv({ db, campus }: Store, gameId: string): Promise<string> {
-  const rows = await db
+export function attendeesCsv({ db, campus }: Store, gameId: string): Promise<Buffer> {
+  const query = db
     .selectFrom('checkIns')
     .innerJoin('users', 'users.id', 'userId')
     .select(['displayName', 'universityId', 'checkedInAt', 'points'])
     .where('gameId', '=', gameId)
-    .orderBy('checkedInAt')
-    .execute();
-  return writeCsv([
-    ['Name', 'University id', 'Date', 'Time', 'Points'],
-    ...rows.map((row) => [
-      row.displayName,
-      row.universityId,
-      ...dateAndTime(campus.zone, row.checkedInAt.getTime()),
-      row.points,
-    ]),
+    .orderBy('checkedInAt');
+  return exportCsv(db, query, ['Name', 'University id', 'Date', 'Time', 'Points'], (row) => [
+    row.displayName,
+    row.universityId,
+    ...dateAndTime(campus.zone, row.checkedInAt.getTime()),
+    row.points,
   ]);
 }

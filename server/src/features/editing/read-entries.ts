@@ -18,10 +18,12 @@ const entryColumns = (editing: Editing): RawBuilder<unknown> =>
 export async function listEntries(editing: Editing, page: Page): Promise<{ items: Entry[]; total: number }> {
   const { db, table } = editing;
   const order = orderOf(editing, page);
-  // One pass over ids both counts and picks the page. Only that page's rows are then read in full.
+  const matches = sql`from ${table} where ${conditionOf(editing, page)}`;
+  // A window count buffers every match, which is worth it only to avoid evaluating a search twice.
+  const total = page.search ? sql`count(*) over ()` : sql`(select count(*) ${matches})`;
   const { rows } = await sql<Entry & { total: number }>`
     select ${entryColumns(editing)}, total from (
-      select id, count(*) over () as total from ${table} where ${conditionOf(editing, page)}
+      select id, ${total} as total ${matches}
       order by ${order} limit ${page.perPage} offset ${(page.page - 1) * page.perPage}
     ) as page join ${table} using (id) order by ${order}
   `.execute(db);

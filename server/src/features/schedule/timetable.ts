@@ -1,10 +1,12 @@
+import { isDeepStrictEqual } from 'node:util';
 import { addDays, dateAt, DAY, type Instant, type IsoDate } from '@campus/core/campus-time';
 import { FURTHEST_MOVE_DAYS } from '@campus/core/features/class-changes/rules';
 import type { AcademicDate, ClassSlot, ScheduledCourse } from '@campus/core/features/schedule/contract';
 import { sql } from 'kysely';
 import { type ContentRecord, liveRecords } from '../../content/content-table';
 import type { Context } from '../../context';
-import { loadClassPlaces, type PlaceOf } from './class-places';
+import { loadPlaceIndex } from '../buildings/match-place';
+import { createPlaceLookup, type PlaceOf } from './class-places';
 import { courseIdOf, type Section, type StoredChange, type StoredMove } from './tables';
 
 /** How long a class stays in schedules after its last day. A meeting can be moved this far. */
@@ -28,14 +30,23 @@ export function slotOf({ location, ...when }: StoredMove, placeOf: PlaceOf): Cla
   return { ...when, ...placeOf(location) };
 }
 
-function courseOf({ term, section, record }: Section, dates: Term | undefined, changes: StoredChange[], placeOf: PlaceOf): Course | undefined {
+function courseOf(
+  { term, section, record }: Section,
+  dates: Term | undefined,
+  changes: StoredChange[],
+  placeOf: PlaceOf,
+): Course | undefined {
   const id = courseIdOf({ term, section });
   const startDate = record.startDate ?? dates?.startDate;
   const endDate = record.endDate ?? dates?.endDate;
   if (!startDate || !endDate) return undefined;
   return {
     ...record,
-    id, term, section, startDate, endDate,
+    id,
+    term,
+    section,
+    startDate,
+    endDate,
     meetings: record.meetings.map(({ location, ...meeting }, index) => ({
       ...meeting,
       ...placeOf(location || (record.online ? 'Online' : '')),
@@ -44,7 +55,10 @@ function courseOf({ term, section, record }: Section, dates: Term | undefined, c
       startDate: meeting.startDate ?? startDate,
       endDate: meeting.endDate ?? endDate,
     })),
-    changes: changes.map(({ movedTo, ...change }) => ({ ...change, movedTo: movedTo && slotOf(movedTo, placeOf) })),
+    changes: changes.map(({ movedTo, ...change }) => ({
+      ...change,
+      movedTo: movedTo && slotOf(movedTo, placeOf),
+    })),
   };
 }
 
@@ -63,31 +77,51 @@ function holdTimetable({ db, hold, campus }: Context): () => Promise<Timetable> 
       const rows = await db
         .selectFrom('sections')
         .select(['term', 'section', 'record'])
-        .where(sql<boolean>`coalesce(record ->> 'endDate' >= ${oldest}, term <> all(${pastTerms.map(({ term }) => term)}))`)
+        .where(
+          sql<boolean>`coalesce(record ->> 'endDate' >= ${oldest}, term <> all(${pastTerms.map(({ term }) => term)}))`,
+        )
         .execute();
       return new Map(rows.map((row) => [courseIdOf(row), row]));
     },
   });
 
-  return hold({
+  return hold<Timetable & { inputs: unknown[] }>({
     tables: ['sections', 'academicCalendar', 'classChanges', 'buildings'],
-    async load(now) {
+    async load(now, last) {
       const oldest = daysAgo(now, CALENDAR_DAYS_KEPT);
-      const [sections, entries, placeOf, changed] = await Promise.all([
+      const [sections, entries, placeIndex, changed] = await Promise.all([
         heldSections(),
         liveRecords(db, 'academicCalendar', now, { orderBy: sql`fields ->> 'startDate'` }),
-        loadClassPlaces(db, now),
+        loadPlaceIndex(db, now),
         db
           .selectFrom('classChanges')
-          .select(['term', 'section', sql<StoredChange[]>`json_agg(json_build_object('date', date, 'startTime', start_time, 'note', note, 'movedTo', moved_to) order by date, start_time)`.as('changes')])
+          .select([
+            'term',
+            'section',
+            sql<
+              StoredChange[]
+            >`json_agg(json_build_object('date', date, 'startTime', start_time, 'note', note, 'movedTo', moved_to) order by date, start_time)`.as(
+              'changes',
+            ),
+          ])
           .where('date', '>=', oldest)
           .groupBy(['term', 'section'])
           .execute(),
       ]);
-      const terms = new Map(entries.filter(({ kind }) => kind === 'term').map((entry) => [entry.term, entry]));
+      // Callers cache serialized courses for each Timetable, so an unchanged one is kept.
+      const inputs = [oldest, sections, entries, placeIndex, changed];
+      if (last && isDeepStrictEqual(last.inputs, inputs)) return last;
+
+      const placeOf = createPlaceLookup(placeIndex);
+      const terms = new Map(
+        entries.filter(({ kind }) => kind === 'term').map((entry) => [entry.term, entry]),
+      );
       const changes = new Map(changed.map((row) => [courseIdOf(row), row.changes]));
       return {
-        sections, terms, placeOf,
+        inputs,
+        sections,
+        terms,
+        placeOf,
         calendar: entries
           .map(({ term, endDate, ...entry }) => ({ ...entry, endDate: endDate ?? entry.startDate }))
           .filter(({ endDate }) => endDate >= oldest),

@@ -1,6 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 
-type Row = (string | number | null | undefined)[];
+export type Row = (string | number | null | undefined)[];
 
 const BYTE_ORDER_MARK = '\ufeff';
 

@@ -33,6 +33,10 @@ const hermesRules = {
         "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name!='next']",
       message: 'Hermes, the engine on phones, lacks iterator helpers. Spread into an array first.',
     },
+    {
+      selector: "JSXAttribute[name.name='aria-live']",
+      message: 'iOS ignores aria-live, and so does Text on Android. Use LiveText or useAnnounce.',
+    },
   ],
 };
 

@@ -1,7 +1,7 @@
 import type { PhoneBuild } from '@campus/core/features/phone-app/phone-build';
 import { registerApp as registerRoot } from '../../app/index';
-import { DevApp } from './dev-app';
+import { createDevDevice, DevApp } from './dev-app';
 
 export function registerApp(build: PhoneBuild, loadBaseMap: () => unknown): void {
-  registerRoot(build, loadBaseMap, DevApp);
+  registerRoot(build, loadBaseMap, { Root: DevApp, wrapDevice: createDevDevice });
 }

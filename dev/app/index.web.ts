@@ -1,5 +1,5 @@
 import { createElement } from 'react';
 import { mount, webHost } from '../../app/src/device/web/mount';
-import { DevApp } from './dev-app';
+import { createDevDevice, DevApp } from './dev-app';
 
-mount(createElement(DevApp, webHost));
+mount(createElement(DevApp, { ...webHost, device: createDevDevice(webHost.device) }));

@@ -25,9 +25,9 @@ export function simulateLocation(device: Device, getMode: () => LocationMode): D
   const location: DeviceLocation = {
     ...device.location,
     permission: () => (getMode() === 'device' ? device.location.permission() : Promise.resolve('granted')),
-    async locate() {
+    async locate(options) {
       const mode = getMode();
-      if (mode === 'device') return device.location.locate();
+      if (mode === 'device') return device.location.locate(options);
       const venue = await findVenuePosition(await runtimeOn(simulatedDevice)).catch(() => undefined);
       if (!venue) return { status: 'unavailable' };
       const lat = venue.lat + (mode === 'away' ? TWO_KM_IN_DEGREES_OF_LATITUDE : 0);

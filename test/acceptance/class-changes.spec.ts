@@ -33,6 +33,14 @@ test('class change: a lecturer cancels a meeting with a note, and undoes it', as
   await expect(button(page, /^CS 240/)).not.toContainText('Cancelled');
 });
 
+test('class change: closing with a typed note asks first, and keeps the note', async ({ page }) => {
+  await openChangeSheet(page);
+  await page.getByLabel('Note to students').fill('Read chapter 4.');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await expect(page.getByLabel('Note to students')).toHaveValue('Read chapter 4.');
+});
+
 test('class change: a move from room 101 to 204 leaves one block, which says that it moved', async ({
   page,
 }) => {

@@ -1,5 +1,5 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { DevApp } from '../../dev/app/dev-app';
+import { createDevDevice, DevApp } from '../../dev/app/dev-app';
 import { completeSignOn, pressButton } from './support/phone-app';
 import { startRemoteCampus } from './support/remote-campus';
 import { createTestDevice } from './support/test-device';
@@ -15,7 +15,7 @@ test("the dev entry's switch moves the simulated location", async () => {
   const { title } = await campus.runScenario('check-in', 'seedOpenGame');
   const device = createTestDevice(campus);
   device.signIn.open.mockImplementation(completeSignOn);
-  render(<DevApp device={device} />);
+  render(<DevApp device={createDevDevice(device)} />);
   await pressButton(/^Student/);
   await pressButton(new RegExp(title));
 

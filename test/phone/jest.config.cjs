@@ -2,7 +2,7 @@ const { join } = require('node:path');
 
 // Packages that ship Flow, JSX or only ES modules.
 const transformedPackages =
-  '(@?react-native|@react-navigation|@legendapp|lucide-react-native|supercluster|kdbush|ngraph)';
+  '(@?react-native|@react-navigation|@legendapp|lucide-react-native|supercluster|kdbush|ngraph|yoga-layout)';
 
 const createProject = (platform) => ({
   displayName: platform,
@@ -17,6 +17,8 @@ const createProject = (platform) => ({
     ],
   },
   transformIgnorePatterns: [`node_modules/(?!${transformedPackages})`],
+  // Expo's Babel preset compiles `import.meta`, which yoga-layout reads, to this global.
+  globals: { __ExpoImportMetaRegistry: {} },
   clearMocks: true,
 });
 

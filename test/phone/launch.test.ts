@@ -57,6 +57,39 @@ test('the background task raises a new announcement once', async () => {
   expect(device.notifications.show.mock.calls).toMatchObject([[{ title: 'Library closes early' }]]);
 });
 
+test('the background task cancels a reminder whose bus was dropped, and says so', async () => {
+  await campus.runScenario('shuttles', 'seedTimetable');
+  await launchAsGuest(device);
+  for (const name of [/^Blue Line/, /^2:30\sPM/, 'Save reminder', 'Done']) await pressButton(name);
+  screen.unmount();
+
+  await campus.runScenario('shuttles', 'seedTimetable', ['15:00']);
+  await runBackgroundWork(device);
+  expect(device.notifications.schedule).toHaveBeenLastCalledWith([]);
+  expect(device.notifications.show.mock.calls).toMatchObject([[{ title: 'Shuttle reminder removed' }]]);
+});
+
+test('"Open transit app" opens only the app when it is installed', async () => {
+  const storeUrls = { appStoreUrl: 'https://apple.example', playStoreUrl: 'https://play.example' };
+  await campus.updateProfile({ transitApp: { name: 'Transit', url: 'transit://', ...storeUrls } });
+  device.links.openOutside.mockResolvedValue(true);
+  launchApp(device, { path: '/shuttles' });
+  await pressButton('Open transit app');
+  expect(device.links.openOutside.mock.calls).toEqual([['transit://']]);
+});
+
+test("a contact card hands its number and address to the phone's apps", async () => {
+  const { id } = await campus.runScenario('directory', 'seedContact');
+  device.links.openOutside.mockResolvedValue(true);
+  launchApp(device, { path: `/directory/${id}` });
+  await pressButton(/^Call/);
+  await pressButton(/^E-mail/);
+  expect(device.links.openOutside.mock.calls).toEqual([
+    ['tel:6075550100,214'],
+    ['mailto:anna@wrenfield.example'],
+  ]);
+});
+
 if (Platform.OS === 'android') {
   test('the hardware back button returns to the previous screen', async () => {
     await launchAsGuest(device);

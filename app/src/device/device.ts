@@ -30,10 +30,15 @@ export type LocationResult =
   /** Location is switched off, or no fresh fix came in time. */
   | { status: 'unavailable' };
 
+export interface LocateOptions {
+  /** Whether Android may show its dialog for switching location services on. Defaults to true. */
+  mayOfferSettings?: boolean;
+}
+
 export interface DeviceLocation {
   permission: () => Promise<Permission>;
   /** Takes a fresh fix, asking for permission first if need be. */
-  locate: () => Promise<LocationResult>;
+  locate: (options?: LocateOptions) => Promise<LocationResult>;
 }
 
 export interface Notice {

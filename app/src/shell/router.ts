@@ -11,6 +11,7 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import { createContext } from 'react';
+import { Linking } from 'react-native';
 import { useProvided } from '../data/use-runtime';
 import type { AppFeature, NoParams, ScreenDefinition, ScreenName, Screens } from './feature';
 import { tabs, tabStartingAt } from './tabs';
@@ -76,6 +77,8 @@ export function createRouter(features: readonly AppFeature[], serverUrl: string)
 
   const linking: Router['linking'] = {
     prefixes: [serverUrl],
+    // The default discards the launch link after 150 ms, which a phone's cold start can exceed.
+    getInitialURL: () => Linking.getInitialURL(),
     getPathFromState: (state) => APP_PATH + pathOf(findFocusedRoute(state) ?? home),
     getActionFromState: (state) => actionToOpen(findFocusedRoute(state) ?? home) as never,
     // A link opens on top of a tab's first screen, so that there is always a way back.

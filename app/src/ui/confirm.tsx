@@ -3,9 +3,7 @@ import { Button } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
-interface ConfirmProps {
-  open: boolean;
-  title: string;
+interface ConfirmBodyProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -14,20 +12,33 @@ interface ConfirmProps {
   onClose: () => void;
 }
 
-/** Asks before something that can't be undone. The caller closes it, after either answer. */
-export function Confirm({
+/** The content of `Confirm`, for a sheet that is already open. */
+export function ConfirmBody({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
   busy,
   onConfirm,
-  ...sheet
-}: ConfirmProps): ReactNode {
+  onClose,
+}: ConfirmBodyProps): ReactNode {
   return (
-    <Sheet {...sheet}>
+    <>
       <Text tone="muted">{message}</Text>
       <Button kind="danger" label={confirmLabel} busy={busy} onPress={onConfirm} />
-      <Button kind="plain" label={cancelLabel} onPress={sheet.onClose} />
+      <Button kind="plain" label={cancelLabel} onPress={onClose} />
+    </>
+  );
+}
+
+/** Asks before something that can't be undone. The caller closes it, after either answer. */
+export function Confirm({
+  open,
+  title,
+  ...body
+}: ConfirmBodyProps & { open: boolean; title: string }): ReactNode {
+  return (
+    <Sheet open={open} title={title} onClose={body.onClose}>
+      <ConfirmBody {...body} />
     </Sheet>
   );
 }

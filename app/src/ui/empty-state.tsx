@@ -50,6 +50,7 @@ export function EmptyState({ icon, message, detail, action }: EmptyStateProps): 
 }
 
 const styles = StyleSheet.create({
-  sentence: { flexGrow: 1, flexBasis: '45%' },
+  // Yoga ignores the flexBasis of a sole child that both grows and shrinks, and then never wraps.
+  sentence: { flexGrow: 1, flexShrink: 0, flexBasis: '45%' },
   page: { paddingHorizontal: space.xl, paddingVertical: 2 * space.xl },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Stack } from './layout';
+import { useAnnounce } from './status';
 import { Text, textStyles } from './text';
 import { radius, space, TOUCH_TARGET, useColors } from './theme';
 
@@ -76,6 +77,7 @@ export function TextField({
   ...field
 }: FieldProps & { error?: string; hint?: string }): ReactNode {
   const note = error ?? hint;
+  useAnnounce(error);
   return (
     <Stack gap="xs">
       <Text kind="detail" bold aria-hidden>

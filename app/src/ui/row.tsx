@@ -121,5 +121,6 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 2 },
+  // Yoga ignores the flexBasis of a sole child that both grows and shrinks, and then never wraps.
+  texts: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-start', gap: 2 },
 });

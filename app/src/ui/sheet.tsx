@@ -82,6 +82,11 @@ export function Sheet({ open, ...sheet }: SheetProps & { open: boolean }): React
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   if (!open) return null;
+  const safeAreaPadding = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
     <Modal
       transparent
@@ -101,7 +106,7 @@ export function Sheet({ open, ...sheet }: SheetProps & { open: boolean }): React
         behavior="padding"
         style={[styles.stage, wide && styles.centered, { marginTop: insets.top + space.xl }]}
       >
-        <SheetSurface {...sheet} style={wide ? styles.floating : { paddingBottom: insets.bottom }} />
+        <SheetSurface {...sheet} style={wide ? styles.floating : safeAreaPadding} />
       </KeyboardAvoidingView>
       <ModalToasts />
     </Modal>

@@ -27,7 +27,17 @@ test('returns a high-accuracy fix', async () => {
     accuracy: 12,
     approximate: false,
   });
-  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({ accuracy: Location.Accuracy.High });
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
+    accuracy: Location.Accuracy.High,
+    mayShowUserSettingsDialog: true,
+  });
+});
+
+test("can suppress Android's location settings dialog", async () => {
+  await location.locate({ mayOfferSettings: false });
+  expect(Location.getCurrentPositionAsync.mock.lastCall).toMatchObject([
+    { mayShowUserSettingsDialog: false },
+  ]);
 });
 
 test('does not prompt once permission is granted', async () => {

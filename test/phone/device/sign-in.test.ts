@@ -10,6 +10,8 @@ const SIGN_IN_URL = 'https://app.example.edu/auth/signin';
 const RETURN_URL = 'edu.example.campus://signed-in';
 const browser = createSignInBrowser(RETURN_URL);
 
+afterEach(() => jest.useRealTimers());
+
 test('returns the return link of an ephemeral auth session', async () => {
   openAuthSessionAsync.mockResolvedValue({ type: 'success', url: `${RETURN_URL}?code=1` });
   expect(await browser.open(SIGN_IN_URL)).toBe(`${RETURN_URL}?code=1`);
@@ -30,6 +32,14 @@ test.each([
 ])('a cold start from %s has the return link %s', async (initialUrl, expected) => {
   Linking.getInitialURL.mockResolvedValue(initialUrl);
   expect(await browser.takeLaunchReturn()).toBe(expected);
+});
+
+test('a headless launch, in which Android never reports an initial URL, has no return link', async () => {
+  jest.useFakeTimers();
+  Linking.getInitialURL.mockReturnValue(new Promise(() => {}));
+  const returnLink = browser.takeLaunchReturn();
+  await jest.runAllTimersAsync();
+  expect(await returnLink).toBeNull();
 });
 
 test('derives the PKCE challenge of RFC 7636, appendix B', async () => {

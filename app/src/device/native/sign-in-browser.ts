@@ -1,6 +1,14 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 import type { SignInBrowser } from '../device';
+import { resolveWithin } from './resolve-within';
+
+const INITIAL_URL_TIMEOUT_MS = 3000;
+
+/** Android answers only once there is an activity, and a launch for the background task never has one. */
+function getInitialUrl(): Promise<string | null> {
+  return resolveWithin(Linking.getInitialURL(), INITIAL_URL_TIMEOUT_MS);
+}
 
 export function createSignInBrowser(returnUrl: string): SignInBrowser {
   return {
@@ -13,7 +21,7 @@ export function createSignInBrowser(returnUrl: string): SignInBrowser {
     },
     // Android may kill the app while the user is in the browser, and the return link then relaunches it.
     async takeLaunchReturn() {
-      const link = await Linking.getInitialURL().catch(() => null);
+      const link = await getInitialUrl();
       return link?.startsWith(`${returnUrl}?`) ? link : null;
     },
   };

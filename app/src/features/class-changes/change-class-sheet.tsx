@@ -11,7 +11,17 @@ import { describeHours, formatRoomCode } from '@campus/core/features/schedule/wo
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { useCampus, useNow, useOnline, useSend } from '../../data';
-import { Banner, Button, Confirm, type Option, Segments, Sheet, TextField, toast } from '../../ui';
+import {
+  Banner,
+  Button,
+  ConfirmBody,
+  type Option,
+  Segments,
+  Sheet,
+  TextField,
+  toast,
+  useAnnounce,
+} from '../../ui';
 import { MoveFields } from './move-fields';
 
 type ChangeKind = 'cancel' | 'move';
@@ -19,6 +29,7 @@ const kindOptions: Option<ChangeKind>[] = [
   { value: 'cancel', label: 'Cancel it' },
   { value: 'move', label: 'Move it' },
 ];
+const DISCARD_TITLE = 'Discard this change?';
 const sendOptions = { refreshes: [getMySchedule], quiet: true };
 
 interface ChangeClassSheetProps {
@@ -50,11 +61,28 @@ export function ChangeClassSheet({ schedule, session, onClose }: ChangeClassShee
   const moveError = moveTo && validateMove(schedule, usual, moveTo, now, zone);
   const hasUnsavedText = note !== (change?.note ?? '') || move.location !== formatRoomCode(slot);
   const error = saveRequest.error ?? undoRequest.error;
+  useAnnounce(isConfirmingDiscard ? DISCARD_TITLE : undefined);
 
   async function closeOnSuccess(response: Promise<unknown>, outcome: string): Promise<void> {
     if (!(await response)) return;
     onClose();
     toast.success(`${course.code} is ${outcome}. Your students get an announcement.`);
+  }
+
+  // The same Sheet asks the question. On iOS, closing two stacked modals at once leaves the lower one on screen.
+  if (isConfirmingDiscard) {
+    const resumeEditing = (): void => setIsConfirmingDiscard(false);
+    return (
+      <Sheet open title={DISCARD_TITLE} onClose={resumeEditing}>
+        <ConfirmBody
+          message="What you typed has not been sent."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={onClose}
+          onClose={resumeEditing}
+        />
+      </Sheet>
+    );
   }
 
   return (
@@ -93,15 +121,6 @@ export function ChangeClassSheet({ schedule, session, onClose }: ChangeClassShee
         onPress={() =>
           closeOnSuccess(saveRequest.send({ ...key, note, moveTo }), moveTo ? 'moved' : 'cancelled')
         }
-      />
-      <Confirm
-        open={isConfirmingDiscard}
-        title="Discard this change?"
-        message="What you typed has not been sent."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
       />
     </Sheet>
   );

@@ -4,7 +4,7 @@ import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton, Inline, radius, Stack, Text, useColors } from '../../ui';
+import { IconButton, Inline, LiveText, radius, Stack, Text, useAnnounce, useColors } from '../../ui';
 
 interface Step {
   /** Such as "An hour". */
@@ -23,6 +23,7 @@ interface StepperProps {
 
 export function Stepper({ label, value, smallStep, largeStep, onStep, error }: StepperProps): ReactNode {
   const colors = useColors();
+  useAnnounce(error);
   return (
     <Stack gap="xs" role="group" aria-label={label}>
       <Text kind="detail" bold>
@@ -40,9 +41,9 @@ export function Stepper({ label, value, smallStep, largeStep, onStep, error }: S
           onPress={() => onStep(-smallStep.size)}
         />
         <Stack grow>
-          <Text centered tabular aria-live="polite">
+          <LiveText centered tabular>
             {value}
-          </Text>
+          </LiveText>
         </Stack>
         <IconButton
           label={`${smallStep.name} later`}

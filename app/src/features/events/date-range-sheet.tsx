@@ -5,7 +5,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { useCampus } from '../../data';
-import { Button, IconButton, Inline, Sheet, Text } from '../../ui';
+import { Button, IconButton, Inline, LiveText, Sheet } from '../../ui';
 import { MonthGrid } from './month-grid';
 
 interface DateRangeSheetProps {
@@ -28,9 +28,9 @@ export function DateRangeSheet({ today, initialRange, onApply, onClose }: DateRa
           icon={ChevronLeft}
           onPress={() => setMonth(getMonthStart(month, -1))}
         />
-        <Text kind="strong" centered aria-live="polite">
+        <LiveText kind="strong" centered>
           {format.date(month, 'monthYear')}
-        </Text>
+        </LiveText>
         <IconButton
           label="Next month"
           icon={ChevronRight}

@@ -17,10 +17,10 @@ interface PollOptions {
   pollUntil?: Instant;
 }
 
-/** Never prompts for permission. */
+/** Never prompts, because the user did not ask for the position. */
 async function getPositionIfAllowed(location: DeviceLocation): Promise<Position | undefined> {
   if ((await location.permission()) !== 'granted') return undefined;
-  const result = await location.locate();
+  const result = await location.locate({ mayOfferSettings: false });
   return result.status === 'found' && result.accuracy <= MAX_ACCURACY_METRES ? result : undefined;
 }
 

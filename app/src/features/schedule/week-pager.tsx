@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useCampus } from '../../data';
-import { Button, IconButton, Inline, Text } from '../../ui';
+import { Button, IconButton, Inline, LiveText } from '../../ui';
 
 interface WeekPagerProps {
   date: IsoDate;
@@ -16,9 +16,9 @@ export function WeekPager({ date, today, onChange }: WeekPagerProps): ReactNode 
   const monday = mondayOf(date);
   return (
     <Inline spread wrap>
-      <Text kind="section" heading={2} aria-live="polite">
-        {format.date(monday, 'monthDay')} – {format.date(addDays(monday, 6), 'monthDay')}
-      </Text>
+      <LiveText kind="section" heading={2}>
+        {`${format.date(monday, 'monthDay')} – ${format.date(addDays(monday, 6), 'monthDay')}`}
+      </LiveText>
       <Inline gap="none">
         {date !== today && <Button label="Today" kind="plain" small onPress={() => onChange(today)} />}
         <IconButton label="Previous week" icon={ChevronLeft} onPress={() => onChange(addDays(date, -7))} />

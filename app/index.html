@@ -12,6 +12,7 @@
     <link rel="manifest" href="/manifest.webmanifest" vite-ignore />
     <link rel="icon" href="/icons/192.png" vite-ignore />
     <link rel="apple-touch-icon" href="/icons/180.png" vite-ignore />
+    <link rel="preload" href="/config" as="fetch" crossorigin vite-ignore />
     <script type="module" src="./index.web.ts"></script>
   </head>
   <body>

@@ -1,3 +1,5 @@
+import type { Endpoint } from '@campus/core/api/endpoint';
+import { getConfig } from '@campus/core/features/config/contract';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Runtime } from './data';
@@ -24,9 +26,18 @@ const initialMetrics = initialWindowMetrics ?? {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
+/** Starts loading Home's data, from the disk or the server, so that the I/O overlaps the navigator's render. */
+async function startApp(device: Device): Promise<Runtime> {
+  const runtime = await runtimeOn(device);
+  const endpoints: Endpoint[] = [getConfig, ...features.flatMap(({ prefetch = [] }) => prefetch)];
+  for (const endpoint of endpoints)
+    void runtime.client.prefetchQuery(runtime.publicCache.optionsFor(endpoint, {}));
+  return runtime;
+}
+
 export function App({ device, map, ImageView, reload, subscribeToErrors, ...gate }: AppProps): ReactNode {
   const [runtime, setRuntime] = useState<Runtime>();
-  useEffect(() => void runtimeOn(device).then(setRuntime), [device]);
+  useEffect(() => void startApp(device).then(setRuntime), [device]);
   const host = useMemo(
     () => runtime && { features, map, reload, onCrash: createCrashReporter(runtime) },
     [runtime, map, reload],

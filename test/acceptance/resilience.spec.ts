@@ -23,6 +23,22 @@ function truncateStoredValues(page: Page) {
   });
 }
 
+test('a later start draws Home while every API request is pending', async ({ page, campus }) => {
+  const { articleTitle } = await seedGuestHome(campus);
+  await openAsGuest(page);
+  await expect.poll(() => readStore(page, 'shared')).toContain(articleTitle);
+  const pendingPaths: string[] = [];
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    (route) => void pendingPaths.push(new URL(route.request().url()).pathname),
+  );
+
+  await page.reload({ waitUntil: 'commit' });
+
+  await expect(card(page, 'News')).toContainText(articleTitle);
+  await expect.poll(() => pendingPaths).toContain('/news/headlines');
+});
+
 test('the app starts with a corrupt device store', async ({ page, campus }) => {
   const { articleTitle } = await seedGuestHome(campus);
   await openAsGuest(page);

@@ -15,7 +15,7 @@ function createDevice(campus: TestCampus) {
     clear: async () => void (notifications.pending = []),
   };
   const device = {
-    appVersion: '1.0.0',
+    buildId: '1',
     serverUrl: campus.url,
     now: campus.clock.now,
     storage: { shared: createMemoryStore(), personal: createMemoryStore(), secrets: createMemoryStore() },
@@ -43,10 +43,44 @@ test('a persisted public reply is revalidated by ETag after a restart', async ({
   expect(await launchAndGetConfigStatus(device)).toBe(304);
 });
 
-test('a new app version refetches a persisted reply in full', async ({ campus }) => {
+test('a new build refetches a persisted reply in full', async ({ campus }) => {
   const device = createDevice(campus);
   await launchAndGetConfigStatus(device);
-  expect(await launchAndGetConfigStatus({ ...device, appVersion: '1.1.0' })).toBe(200);
+  expect(await launchAndGetConfigStatus({ ...device, buildId: '2' })).toBe(200);
+});
+
+test('an unchanged reply is not written to the store again', async ({ campus }) => {
+  const device = createDevice(campus);
+  await launchAndGetConfigStatus(device);
+  const setSpy = vi.spyOn(device.storage.shared, 'set');
+
+  await launchAndGetConfigStatus(device);
+
+  expect(setSpy.mock.calls.join()).not.toContain('Wrenfield');
+});
+
+test('a restored reply has the time of its last revalidation', async ({ campus }) => {
+  const device = createDevice(campus);
+  const revalidatedAt = device.now() + HOUR;
+  await launchAndGetConfigStatus(device);
+  await launchAndGetConfigStatus({ ...device, now: () => revalidatedAt });
+
+  const { client, publicCache } = await startRuntime(device, []);
+  const copy = await client.fetchQuery(publicCache.optionsFor(getConfig, {}));
+
+  expect(copy.fetchedAt).toBe(revalidatedAt);
+});
+
+test('a new build discards a persisted reply that fails its schema', async ({ campus }) => {
+  const device = createDevice(campus);
+  await launchAndGetConfigStatus(device);
+  const store = device.storage.shared;
+  const [key] = await store.keys();
+  await store.set(key, (await store.get(key))!.replace('"shortName"', '"formerField"'));
+
+  const runtime = await startRuntime({ ...device, buildId: '2' }, []);
+
+  expect((await runtime.read(getConfig, {})).campus.shortName).toBe('Wrenfield');
 });
 
 test('sign-out cancels the scheduled notifications, and the next schedule omits them', async ({ campus }) => {

@@ -15,7 +15,7 @@ export async function sendUpload(
   contents: Contents,
 ) {
   const endpoints = createUploadEndpoints(kind);
-  const upload = await client(endpoints.send, { fileName }, { file: new Blob([contents]) });
+  const upload = await client(endpoints.send, { fileName }, { file: new Blob([Buffer.from(contents)]) });
   const { id } = upload;
   return {
     ...upload,

@@ -4,12 +4,12 @@ import { DAY, type Instant } from '@campus/core/campus-time';
 import type { Session } from '@campus/core/features/accounts/session';
 import { type FetchQueryOptions, hashKey, type QueryClient } from '@tanstack/react-query';
 import {
-  type AsyncStorage,
   experimental_createQueryPersister as createPersister,
   type PersistedQuery,
 } from '@tanstack/react-query-persist-client';
 import type { Device, ListableStore } from '../device/device';
 import { type Copy, fetchCopy } from './fetch-copy';
+import { createIncrementalQueryStorage, createQueryStorage, type QueryStorage } from './query-storage';
 import { entriesUnder } from './store-entries';
 
 const lifetimes = { day: DAY, year: 365 * DAY, kept: Infinity };
@@ -46,10 +46,12 @@ export function createCache(setup: CacheSetup): Cache {
   const { device, client, store, owner, lifetimeOf } = setup;
   let closed = false;
 
-  const storage: AsyncStorage = {
-    getItem: store.get,
-    setItem: (key, value) => closed || store.set(key, value).catch(console.warn),
-    removeItem: (key) => store.remove(key).catch(console.warn),
+  // Personal replies are small, and `sweep` needs their exact age.
+  const queries = owner === 'public' ? createIncrementalQueryStorage(store) : createQueryStorage(store);
+  const storage: QueryStorage = {
+    getItem: queries.getItem,
+    setItem: async (key, query) => (closed ? undefined : queries.setItem(key, query).catch(console.warn)),
+    removeItem: (key) => queries.removeItem(key).catch(console.warn),
   };
   const prefixOf = (lifetime: string): string => `reply.${owner}.${lifetime}`;
 
@@ -57,12 +59,12 @@ export function createCache(setup: CacheSetup): Cache {
     now - fetchedAt >= lifetimes[lifetimeOf(endpoint)];
 
   /** Throws for a copy that has expired or that this version can't read, and the persister then erases it. */
-  function readStored(endpoint: Endpoint, text: string): PersistedQuery {
-    const stored = JSON.parse(text) as PersistedQuery;
+  function validateStored(endpoint: Endpoint, stored: PersistedQuery): PersistedQuery {
     const copy = stored.state.data as Copy;
     if (!Number.isFinite(copy.fetchedAt)) throw new Error('fetchedAt is not a timestamp.');
     if (hasExpired(endpoint, copy, device.now())) throw new Error('The copy has expired.');
-    copy.value = endpoint.output.parse(copy.value);
+    // This build validated its own copies when it fetched them, and validation costs far more than parsing.
+    if (copy.readBy !== device.buildId) copy.value = endpoint.output.parse(copy.value);
     return stored;
   }
 
@@ -72,7 +74,8 @@ export function createCache(setup: CacheSetup): Cache {
       prefix: prefixOf(lifetimeOf(endpoint)),
       maxAge: Infinity,
       refetchOnRestore: 'always',
-      deserialize: (text) => readStored(endpoint, text),
+      serialize: (query) => query,
+      deserialize: (query) => validateStored(endpoint, query),
     });
 
   const optionsFor: Cache['optionsFor'] = (endpoint, input) => ({
@@ -107,7 +110,7 @@ export function createCache(setup: CacheSetup): Cache {
         const prefix = prefixOf(lifetime);
         const entries = (): Promise<[string, string][]> => entriesUnder(store, prefix);
         await createPersister({
-          storage: { ...storage, entries },
+          storage: { getItem: store.get, setItem: store.set, removeItem: storage.removeItem, entries },
           prefix,
           maxAge: lifetimes[lifetime],
         }).persisterGc();

@@ -1,6 +1,7 @@
 import type { Endpoint, Input, Output } from '@campus/core/api/endpoint';
 import type { Instant } from '@campus/core/campus-time';
 import type { Session } from '@campus/core/features/accounts/session';
+import { getConfig } from '@campus/core/features/config/contract';
 import type { Device } from '../device/device';
 
 const NOT_MODIFIED = 304;
@@ -10,7 +11,7 @@ export interface Copy<T = unknown> {
   value: T;
   fetchedAt: Instant;
   etag?: string;
-  /** A later version may read more of the same reply, so it can't go by this copy's ETag. */
+  /** The `buildId` that validated `value`. Another build may read more of the same reply, so it can't go by this copy's ETag. */
   readBy?: string;
 }
 
@@ -22,7 +23,9 @@ export async function fetchCopy<E extends Endpoint>(
   cached: Copy<Output<E>> | undefined,
 ): Promise<Copy<Output<E>>> {
   const userId = session.state().profile?.id;
-  const cachedEtag = cached?.readBy === device.appVersion ? cached.etag : undefined;
+  // index.html preloads the config, and a browser uses that response only for a request with no extra headers.
+  const isPreloaded = device.platform === 'web' && endpoint.path === getConfig.path;
+  const cachedEtag = cached?.readBy === device.buildId && !isPreloaded ? cached.etag : undefined;
   let response: Response | undefined;
   try {
     const value = await session.call(endpoint, input, {
@@ -30,7 +33,7 @@ export async function fetchCopy<E extends Endpoint>(
       onResponse: (received) => (response = received),
     });
     const etag = response?.headers.get('etag') ?? undefined;
-    return { value, etag, readBy: device.appVersion, fetchedAt: device.now() };
+    return { value, etag, readBy: device.buildId, fetchedAt: device.now() };
   } catch (error) {
     const belongsToPreviousUser = endpoint.access !== 'public' && session.state().profile?.id !== userId;
     if (!cached || response?.status !== NOT_MODIFIED || belongsToPreviousUser) throw error;

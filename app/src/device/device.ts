@@ -105,6 +105,8 @@ export interface Device extends SessionHost {
   /** Whose store page to offer for another app. A browser goes by the system that it runs on. */
   appStore: 'apple' | 'google';
   appVersion: string;
+  /** Differs between any two released builds, even if `appVersion` is the same. */
+  buildId: string;
   storage: DeviceStorage;
   location: DeviceLocation;
   notifications: DeviceNotifications;

@@ -15,7 +15,11 @@ export type ScreenName = keyof Screens;
 /** Code that is fetched when it is first needed. */
 export interface Lazy<T> {
   load: () => Promise<T>;
+  /** Set where the code is in the entry bundle, so that it renders with no loading state. */
+  loaded?: T;
 }
+
+export const createPreloaded = <T>(loaded: T): Lazy<T> => ({ loaded, load: () => Promise.resolve(loaded) });
 
 export interface ScreenDefinition<Params = object> extends Guard, Lazy<ComponentType<Params>> {
   /** Its address under /app/. Params that the path doesn't name go in the query. */
@@ -56,6 +60,8 @@ export interface AppFeature {
   menu?: MenuItem[];
   search?: SearchProvider[];
   notificationSettings?: Guard & Lazy<ComponentType>;
+  /** Endpoints with no input and no flag that Home shows. They start loading before the first render. */
+  prefetch?: Endpoint<'public'>[];
   /** Endpoints with no input that are kept on the device, whether or not their screens were opened. */
   offline?: (Endpoint & Guard)[];
   /** Personal endpoints whose copies outlast the usual 24 hours. */

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { useCampus, useDevice } from '../data';
 import { useIsWide, useTheme } from '../ui';
 import { Backgrounds } from './backgrounds';
@@ -33,6 +33,23 @@ function TabStack({ tab }: { tab: Tab }): ReactNode {
   );
 }
 
+// Memoized, because a render of the tabs renders every mounted screen.
+const TabNavigator = memo(function TabNavigator(): ReactNode {
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: useIsWide() ? 'left' : 'bottom' }}
+    >
+      {tabs.map((tab) => (
+        <Tabs.Screen key={tab.stack} name={tab.stack}>
+          {() => <TabStack tab={tab} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+});
+
 function useNavigationTheme(): Theme {
   const { dark, colors } = useTheme();
   return useMemo(
@@ -61,17 +78,7 @@ export function Navigator(): ReactNode {
         documentTitle={{ formatter: (options) => [options?.title, shortName].filter(Boolean).join(' · ') }}
         onReady={() => setReady(true)}
       >
-        <Tabs.Navigator
-          backBehavior="history"
-          tabBar={(props) => <TabBar {...props} />}
-          screenOptions={{ headerShown: false, tabBarPosition: useIsWide() ? 'left' : 'bottom' }}
-        >
-          {tabs.map((tab) => (
-            <Tabs.Screen key={tab.stack} name={tab.stack}>
-              {() => <TabStack tab={tab} />}
-            </Tabs.Screen>
-          ))}
-        </Tabs.Navigator>
+        <TabNavigator />
         {ready && <Backgrounds />}
       </NavigationContainer>
     </RouterContext>

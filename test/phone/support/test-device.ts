@@ -18,6 +18,7 @@ export function createTestDevice(campus) {
     platform: Platform.OS,
     appStore: Platform.select({ ios: 'apple', android: 'google' }),
     appVersion: '1.0.0',
+    buildId: '1',
     serverUrl: campus.url,
     now: jest.fn(() => campus.now),
     randomToken: () => randomBytes(32).toString('base64url'),

@@ -1,6 +1,6 @@
 import { phoneReturnUrl } from '@campus/core/features/accounts/sign-in-contract';
 import type { PhoneBuild } from '@campus/core/features/phone-app/phone-build';
-import { nativeApplicationVersion } from 'expo-application';
+import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import { Platform } from 'react-native';
 import type { Device } from '../device';
 import { addToCalendar } from './calendar';
@@ -19,6 +19,7 @@ export function createNativeDevice({ serverUrl, appId }: PhoneBuild): Device {
     platform: isIos ? 'ios' : 'android',
     appStore: isIos ? 'apple' : 'google',
     appVersion: nativeApplicationVersion ?? '0.0.0',
+    buildId: `${nativeApplicationVersion}+${nativeBuildVersion}`,
     serverUrl,
     now: () => Date.now(),
     randomToken: createRandomToken,

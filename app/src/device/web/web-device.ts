@@ -17,6 +17,8 @@ export const webDevice: Device = {
   platform: 'web',
   appStore: isApple ? 'apple' : 'google',
   appVersion: version,
+  // The entry bundle's URL contains a hash of the app's code.
+  buildId: import.meta.url,
   serverUrl: location.origin,
   now: () => Date.now(),
   randomToken: () => base64url(crypto.getRandomValues(new Uint8Array(32))),

@@ -1,4 +1,4 @@
-import { listGames } from '@campus/core/features/athletics/contract';
+import { listGames, listNextGames } from '@campus/core/features/athletics/contract';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { AppFeature } from '../../shell/feature';
 import { AthleticsCard } from './athletics-card';
@@ -28,5 +28,6 @@ export const athletics: AppFeature = {
   search: [
     { title: 'Games', icon: Trophy, load: async () => (await import('./use-game-search')).useGameSearch },
   ],
+  prefetch: [listNextGames],
   offline: [listGames],
 };

@@ -1,4 +1,4 @@
-import { listEvents } from '@campus/core/features/events/contract';
+import { listEvents, listNextEvents } from '@campus/core/features/events/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { AppFeature } from '../../shell/feature';
 import { EventsCard } from './events-card';
@@ -33,5 +33,6 @@ export const events: AppFeature = {
       load: async () => (await import('./use-event-search')).useEventSearch,
     },
   ],
+  prefetch: [listNextEvents],
   offline: [listEvents],
 };

@@ -1,4 +1,4 @@
-import { listNews } from '@campus/core/features/news/contract';
+import { listHeadlines, listNews } from '@campus/core/features/news/contract';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { AppFeature } from '../../shell/feature';
 import { NewsCard } from './news-card';
@@ -24,5 +24,6 @@ export const news: AppFeature = {
   search: [
     { title: 'News', icon: Newspaper, load: async () => (await import('./use-news-search')).useNewsSearch },
   ],
+  prefetch: [listHeadlines],
   offline: [listNews],
 };

@@ -37,5 +37,6 @@ export const shuttles: AppFeature = {
       load: async () => (await import('./use-stop-search')).useStopSearch,
     },
   ],
+  prefetch: [getTimetable],
   offline: [getTimetable],
 };

@@ -7,7 +7,6 @@ import { billing } from './billing/feature';
 import { buildings } from './buildings/feature';
 import { calendarSubscription } from './calendar-subscription/feature';
 import { checkIn } from './check-in/feature';
-import { classChanges } from './class-changes/feature';
 import { courses } from './courses/feature';
 import { directory } from './directory/feature';
 import { events } from './events/feature';
@@ -31,7 +30,6 @@ export const features: readonly AppFeature[] = [
   more,
   search,
   schedule,
-  classChanges,
   courses,
   billing,
   checkIn,

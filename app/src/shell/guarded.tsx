@@ -2,8 +2,9 @@ import Compass from 'lucide-react-native/icons/compass';
 import Lock from 'lucide-react-native/icons/lock';
 import { Fragment, type ReactNode } from 'react';
 import { type Guard, useVerdict } from '../data';
-import { useSession, useSignIn } from '../session';
+import { useSession } from '../session';
 import { EmptyState, Screen } from '../ui';
+import { SignInPrompt } from './sign-in-prompt';
 import { useGo } from './use-navigation';
 
 const audiences: Record<string, string> = { student: 'students', staff: 'faculty and staff' };
@@ -22,7 +23,6 @@ export function NotHere(): ReactNode {
 }
 
 export function Guarded({ guard, children }: { guard: Guard; children: ReactNode }): ReactNode {
-  const signIn = useSignIn();
   const { profile } = useSession();
   switch (useVerdict()(guard)) {
     case 'open':
@@ -32,12 +32,7 @@ export function Guarded({ guard, children }: { guard: Guard; children: ReactNode
     case 'locked':
       return (
         <Screen>
-          <EmptyState
-            icon={Lock}
-            message="Sign in to see this"
-            detail="Use your university account."
-            action={{ label: 'Sign in', onPress: signIn }}
-          />
+          <SignInPrompt />
         </Screen>
       );
     case 'denied':

@@ -1,5 +1,5 @@
 export { CrashBoundary } from './crash-boundary';
-export type { AppFeature, HomeCard, SearchHit, Screens } from './feature';
+export type { HomeCard, SearchHit, Screens } from './feature';
 export { NotHere } from './guarded';
 export { useFeatures, useMapView } from './host';
 export { LastUpdated } from './last-updated';
@@ -7,6 +7,10 @@ export { Loaded } from './loaded';
 export { NotificationBanner } from './notification-banner';
 export { useNotificationStatus, useScheduledNotices } from './notifications';
 export { useRouter } from './router';
+export { SignInPrompt } from './sign-in-prompt';
 export { useLazy } from './use-lazy';
 export { useGo, useGoBack, useOpenPath, useSetParams } from './use-navigation';
+export { useOpenOutside } from './use-open-outside';
+export { useOpenSettingsAction } from './use-open-settings-action';
 export { useShare } from './use-share';
+export { ZoneNote } from './zone-note';

@@ -1,22 +1,15 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
-import { useDevice } from '../data';
-import { type Action, Banner, toast } from '../ui';
+import { Banner } from '../ui';
 import { useNotificationStatus } from './notifications';
+import { useOpenSettingsAction } from './use-open-settings-action';
 
 /** Says why an alert may not come, and offers the way to mend that. Draws nothing when all is well. */
 export function NotificationBanner(): ReactNode {
   const { status, ask } = useNotificationStatus();
-  const { links } = useDevice();
+  const openNotificationSettings = useOpenSettingsAction('notifications');
+  const openAlarmSettings = useOpenSettingsAction('exact alarms');
   if (!status) return null;
-
-  const openSettings = (page: 'app' | 'exact-alarms'): Action => ({
-    label: 'Open settings',
-    async onPress() {
-      if (!(await links.openSettings(page)))
-        toast.info("Allow notifications in your browser's settings for this site.");
-    },
-  });
 
   if (status.permission === 'denied') {
     return (
@@ -24,7 +17,7 @@ export function NotificationBanner(): ReactNode {
         tone="warning"
         icon={BellOff}
         message="Notifications are off, so no alert will fire."
-        action={openSettings('app')}
+        action={openNotificationSettings}
       />
     );
   }
@@ -42,7 +35,7 @@ export function NotificationBanner(): ReactNode {
       <Banner
         tone="warning"
         message="Alerts may come late until you allow alarms and reminders for this app."
-        action={openSettings('exact-alarms')}
+        action={openAlarmSettings}
       />
     );
   }

@@ -24,16 +24,13 @@ export function useNotificationStatus(): NotificationAccess {
   return { status: data, ask };
 }
 
-/** Keeps one channel's pending notices in step with a list. While that is undefined, they stay as they are. */
-export function useScheduledNotices(
-  channel: ScheduledChannel,
-  notices: readonly ScheduledNotice[] | undefined,
-): void {
+/** Keeps one channel's pending notices in step with a list. */
+export function useScheduledNotices(channel: ScheduledChannel, notices: readonly ScheduledNotice[]): void {
   const planner = useRuntime().notices;
   const { status } = useNotificationStatus();
   // Compared as text, so that callers need not memoise their lists.
-  const listed = notices && JSON.stringify(notices);
+  const serializedNotices = JSON.stringify(notices);
   useEffect(() => {
-    if (listed && status) void planner.set(channel, JSON.parse(listed) as ScheduledNotice[]);
-  }, [planner, channel, listed, status]);
+    if (status) void planner.set(channel, JSON.parse(serializedNotices) as ScheduledNotice[]);
+  }, [planner, channel, serializedNotices, status]);
 }

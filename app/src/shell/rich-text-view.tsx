@@ -2,15 +2,17 @@ import type { Block, RichText, Span } from '@campus/core/rich-text';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text as InlineText, View } from 'react-native';
 import { useDevice } from '../data';
-import { Inline, Picture, space, Stack, Text, toast, useColors } from '../ui';
+import { Inline, Picture, space, Stack, Text, useColors } from '../ui';
+import { useOpenOutside } from './use-open-outside';
 
 function Link({ href, children }: { href: string; children: ReactNode }): ReactNode {
   const { links } = useDevice();
+  const openOutside = useOpenOutside();
   const color = useColors().brand;
 
   async function openLink(): Promise<void> {
     if (/^https?:/i.test(href)) await links.openPage(href);
-    else if (!(await links.openOutside(href))) toast.error("This device can't open that link.");
+    else await openOutside(href, "This device can't open that link.");
   }
 
   return (

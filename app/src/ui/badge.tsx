@@ -1,4 +1,3 @@
-import { readableColor } from 'color2k';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tintOf, type Tone } from './colors';
@@ -10,17 +9,15 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconShape;
-  /** A solid colour that comes with the data, such as a shuttle route's. */
-  color?: string;
 }
 
-export function Badge({ label, tone = 'brand', icon, color }: BadgeProps): ReactNode {
+export function Badge({ label, tone = 'brand', icon }: BadgeProps): ReactNode {
   const colors = useColors();
   return (
     <View style={styles.fit}>
-      <View style={[styles.badge, { backgroundColor: color ?? tintOf(colors, tone) }]}>
+      <View style={[styles.badge, { backgroundColor: tintOf(colors, tone) }]}>
         {icon && <Icon icon={icon} tone={tone} size={13} />}
-        <Text kind="caption" bold style={{ color: color ? readableColor(color) : colors[tone] }}>
+        <Text kind="caption" tone={tone} bold>
           {label}
         </Text>
       </View>

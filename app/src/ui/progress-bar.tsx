@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Tone } from './colors';
 import { radius, space, useColors } from './theme';
 
 interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   value: number;
-  tone?: Tone;
 }
 
-export function ProgressBar({ label, value, tone = 'brand' }: ProgressBarProps): ReactNode {
+export function ProgressBar({ label, value }: ProgressBarProps): ReactNode {
   const colors = useColors();
   const percent = Math.round(100 * Math.min(1, Math.max(0, value)));
   return (
@@ -23,7 +21,7 @@ export function ProgressBar({ label, value, tone = 'brand' }: ProgressBarProps):
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: colors.fill }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.brand }]} />
     </View>
   );
 }

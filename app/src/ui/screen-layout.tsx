@@ -75,7 +75,6 @@ export function ScreenLayout({ screen, titleInBar, children }: ScreenLayoutProps
     >
       <Bar {...screen} {...(titleInBar && { titleInBar, barTitle: screen.title })} />
       {children}
-      {!!screen.footer && <Stack style={[screen.column, styles.footer]}>{screen.footer}</Stack>}
     </KeyboardAvoidingView>
   );
 }
@@ -88,5 +87,4 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
   title: { flexShrink: 1, paddingBottom: space.xs },
   illustration: { flex: 1, marginRight: space.lg, marginBottom: -space.md },
-  footer: { paddingVertical: space.md },
 });

@@ -19,8 +19,6 @@ export interface ScreenOptions {
   /** Adds pull to refresh, and a button that does the same. */
   refreshable?: boolean;
   wide?: boolean;
-  /** Stays in view under the content. */
-  footer?: ReactNode;
 }
 
 export interface ScreenState extends ScreenOptions {

@@ -1,8 +1,8 @@
 import { matchup } from '@campus/core/features/athletics/wording';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { Loaded, type Screens, useShare } from '../../shell';
-import { IconButton, Screen } from '../../ui';
+import { Loaded, type Screens } from '../../shell';
+import { ShareButton } from '../../shell/share-button';
+import { Screen } from '../../ui';
 import { CheckInPanel } from '../check-in/check-in-panel';
 import { GameDetails } from './game-details';
 import { useGame } from './queries';
@@ -10,7 +10,6 @@ import { Scoreboard } from './scoreboard';
 
 export function GameScreen({ id }: Screens['Game']): ReactNode {
   const query = useGame(id);
-  const share = useShare();
   const game = query.data;
   const [title, ...subtitleParts] = game ? [game.sport, matchup(game), game.promotion].filter(Boolean) : [];
   return (
@@ -18,15 +17,7 @@ export function GameScreen({ id }: Screens['Game']): ReactNode {
       refreshable
       title={title}
       subtitle={subtitleParts.join(' · ')}
-      actions={
-        game && (
-          <IconButton
-            label="Share"
-            icon={Share}
-            onPress={() => share({ title: game.title, path: `/athletics/${id}` })}
-          />
-        )
-      }
+      actions={game && <ShareButton title={game.title} path={`/athletics/${id}`} />}
     >
       <Loaded query={query}>
         {(loadedGame) => (

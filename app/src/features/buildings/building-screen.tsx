@@ -7,7 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { Loaded, useGo } from '../../shell';
 import { Button, Card, Picture, Screen, Stack, Text } from '../../ui';
-import { ButtonRow } from './button-row';
+import { ButtonRow } from '../../ui/button-row';
 import { HoursCard } from './hours-card';
 import { MissingBuilding } from './missing-building';
 import { OpenStatus } from './open-status';

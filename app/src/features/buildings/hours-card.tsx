@@ -5,7 +5,7 @@ import { findClosure } from '@campus/core/features/buildings/open-now';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useCampus, useNow } from '../../data';
-import { ZoneNote } from '../../shell/zone-note';
+import { ZoneNote } from '../../shell';
 import { Banner, Card, Inline, Stack, Text } from '../../ui';
 
 /** Lists seven days from `today`, with closures applied. */

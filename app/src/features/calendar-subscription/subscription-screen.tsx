@@ -7,27 +7,18 @@ import { buildSubscribeLinks } from '@campus/core/features/calendar-subscription
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
-import { useCampus, useDevice, usePersonal, useSend } from '../../data';
-import { Loaded } from '../../shell';
+import { useCampus, usePersonal, useSend } from '../../data';
+import { Loaded, useOpenOutside, useShare } from '../../shell';
 import { Banner, Button, Card, Confirm, EmptyState, Row, Screen, Section, Text, toast } from '../../ui';
 
 const sendOptions = { refreshes: [getCalendarLink] };
 
 function Subscription({ url }: { url: string }): ReactNode {
   const title = `${useCampus().campus.shortName} classes`;
-  const device = useDevice();
+  const openOutside = useOpenOutside();
+  const share = useShare();
   const revokeRequest = useSend(revokeCalendarLink, sendOptions);
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function openCalendarApp(subscribeUrl: string): Promise<void> {
-    if (!(await device.links.openOutside(subscribeUrl)))
-      toast.error('No app here can open that. Copy the link instead.');
-  }
-
-  async function shareLink(): Promise<void> {
-    const outcome = await device.share({ title, url }).catch(() => toast.error("Couldn't share the link."));
-    if (outcome === 'copied') toast.success('Link copied');
-  }
 
   async function revokeLink(): Promise<void> {
     if (await revokeRequest.send({})) toast.success('The link no longer works');
@@ -42,7 +33,7 @@ function Subscription({ url }: { url: string }): ReactNode {
             key={link.appName}
             title={`Add to ${link.appName}`}
             external
-            onPress={() => openCalendarApp(link.url)}
+            onPress={() => openOutside(link.url, 'No app here can open that. Copy the link instead.')}
           />
         ))}
       </Card>
@@ -58,7 +49,12 @@ function Subscription({ url }: { url: string }): ReactNode {
           <Text kind="detail" tone="muted">
             Anyone with it can see when and where your classes meet. It holds no grades or balances.
           </Text>
-          <Button kind="secondary" icon={Share} label="Copy or share the link" onPress={shareLink} />
+          <Button
+            kind="secondary"
+            icon={Share}
+            label="Copy or share the link"
+            onPress={() => share({ title, url })}
+          />
           <Button kind="danger" label="Turn off the link" onPress={() => setIsConfirming(true)} />
         </Card>
       </Section>

@@ -10,11 +10,11 @@ import {
 import { describeWindow } from '@campus/core/features/check-in/wording';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useCampus, useNow, useOnline } from '../../data';
 import { useSignIn } from '../../session';
 import { useGo } from '../../shell';
-import { Banner, Button, Inline, Text } from '../../ui';
+import { Banner, Button, Text } from '../../ui';
+import { ButtonRow } from '../../ui/button-row';
 import { RewardSummary } from '../rewards/reward-summary';
 import { OutcomeBanner } from './outcome-banner';
 import { type CheckInOutcome, useCheckIn } from './use-check-in';
@@ -63,24 +63,18 @@ export function CheckInForm({ game, offer, checkIn }: CheckInFormProps): ReactNo
       {outcome && <OutcomeBanner outcome={outcome} venueName={game.locationName} />}
       {attempt.error && <ErrorBanner error={attempt.error} />}
       {isCheckedIn && <RewardSummary />}
-      <Inline wrap align="start">
+      <ButtonRow>
         {/* This button stays after a check-in: it keeps the focus, and a second tap confirms the first. */}
-        <View style={styles.button}>
-          <Button
-            label="Check in"
-            kind={isCheckedIn ? 'secondary' : 'primary'}
-            icon={isCheckedIn ? Check : undefined}
-            busy={attempt.isPending}
-            disabledBecause={disabledReason}
-            onPress={() => attempt.mutate()}
-          />
-        </View>
-        {isCheckedIn && (
-          <View style={styles.button}>
-            <Button label="See my points" onPress={() => go('Points')} />
-          </View>
-        )}
-      </Inline>
+        <Button
+          label="Check in"
+          kind={isCheckedIn ? 'secondary' : 'primary'}
+          icon={isCheckedIn ? Check : undefined}
+          busy={attempt.isPending}
+          disabledBecause={disabledReason}
+          onPress={() => attempt.mutate()}
+        />
+        {isCheckedIn && <Button label="See my points" onPress={() => go('Points')} />}
+      </ButtonRow>
       {!isCheckedIn && !disabledReason && (
         <Text kind="caption" tone="muted" centered>
           {`Uses your location once. It is erased after ${COORDINATE_RETENTION_DAYS} days.`}
@@ -89,5 +83,3 @@ export function CheckInForm({ game, offer, checkIn }: CheckInFormProps): ReactNo
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });

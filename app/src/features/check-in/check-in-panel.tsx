@@ -1,12 +1,11 @@
 import type { Game } from '@campus/core/features/athletics/contract';
 import { getMyPoints, postCheckIn } from '@campus/core/features/check-in/contract';
 import { findCheckIn, getCheckInOffer, isOpenForCheckIn } from '@campus/core/features/check-in/rules';
-import Lock from 'lucide-react-native/icons/lock';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import type { ReactNode } from 'react';
 import { useNow, usePersonal, useVerdict } from '../../data';
-import { useSignIn } from '../../session';
-import { Card, EmptyState } from '../../ui';
+import { SignInPrompt } from '../../shell';
+import { Card } from '../../ui';
 import { CheckInForm } from './check-in-form';
 import { OutcomeBanner } from './outcome-banner';
 
@@ -15,7 +14,6 @@ export function CheckInPanel({ game }: { game: Game }): ReactNode {
   const verdict = useVerdict()(postCheckIn);
   const checkIn = findCheckIn(usePersonal(getMyPoints, {}).data, game.id);
   const now = useNow();
-  const signIn = useSignIn();
   const offer = getCheckInOffer(game);
   const isOpen = isOpenForCheckIn(game, now);
 
@@ -30,11 +28,7 @@ export function CheckInPanel({ game }: { game: Game }): ReactNode {
   if (verdict === 'locked' && now <= offer.closesAt) {
     return (
       <Card title="Student check-in" icon={MapPinCheck}>
-        <EmptyState
-          icon={Lock}
-          message="Sign in to see this"
-          action={{ label: 'Sign in', onPress: signIn }}
-        />
+        <SignInPrompt />
       </Card>
     );
   }

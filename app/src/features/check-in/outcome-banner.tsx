@@ -3,20 +3,10 @@ import { formatDistance } from '@campus/core/features/map/format-distance';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
-import { useCampus, useDevice } from '../../data';
-import { type Action, Banner, toast } from '../../ui';
+import { useCampus } from '../../data';
+import { useOpenSettingsAction } from '../../shell';
+import { Banner } from '../../ui';
 import type { CheckInOutcome } from './use-check-in';
-
-function useOpenSettingsAction(): Action {
-  const { links } = useDevice();
-  return {
-    label: 'Open settings',
-    async onPress() {
-      if (!(await links.openSettings('app')))
-        toast.info("Allow precise location in your browser's settings for this site.");
-    },
-  };
-}
 
 export function OutcomeBanner({
   outcome,
@@ -26,7 +16,7 @@ export function OutcomeBanner({
   venueName: string;
 }): ReactNode {
   const { locale } = useCampus().campus;
-  const openSettings = useOpenSettingsAction();
+  const openSettings = useOpenSettingsAction('precise location');
   switch (outcome.status) {
     case 'confirmed':
       return (

@@ -4,23 +4,19 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { useDevice, usePublic } from '../../data';
-import { Loaded, type Screens, useGo, useShare } from '../../shell';
-import { Card, EmptyState, IconButton, Row, Screen, toast } from '../../ui';
+import { usePublic } from '../../data';
+import { Loaded, type Screens, useGo, useOpenOutside } from '../../shell';
+import { ShareButton } from '../../shell/share-button';
+import { Card, EmptyState, Row, Screen } from '../../ui';
 import { describeEntry } from './use-directory-search';
 
 function ContactCard({ entry }: { entry: DirectoryEntry }): ReactNode {
   const { phone, email, buildingId, buildingName, room } = entry;
-  const { links } = useDevice();
+  const openOutside = useOpenOutside();
   const go = useGo();
   const phoneUrl = phone && buildCallLink(phone);
   const office = [buildingName, room].filter(Boolean).join(' ');
-
-  async function openLink(url: string, failureMessage: string): Promise<void> {
-    if (!(await links.openOutside(url))) toast.error(failureMessage);
-  }
 
   return (
     <Card>
@@ -30,7 +26,7 @@ function ContactCard({ entry }: { entry: DirectoryEntry }): ReactNode {
           detail={phone}
           icon={Phone}
           external
-          onPress={phoneUrl ? () => openLink(phoneUrl, "This device can't make calls.") : undefined}
+          onPress={phoneUrl ? () => openOutside(phoneUrl, "This device can't make calls.") : undefined}
         />
       )}
       {!!email && (
@@ -39,7 +35,7 @@ function ContactCard({ entry }: { entry: DirectoryEntry }): ReactNode {
           detail={email}
           icon={Mail}
           external
-          onPress={() => openLink(buildMailLink(email), 'This device has no mail app.')}
+          onPress={() => openOutside(buildMailLink(email), 'This device has no mail app.')}
         />
       )}
       {!!office && (
@@ -57,21 +53,12 @@ function ContactCard({ entry }: { entry: DirectoryEntry }): ReactNode {
 
 export function ContactScreen({ id }: Screens['Contact']): ReactNode {
   const query = usePublic(getDirectoryEntry, { id });
-  const share = useShare();
   const entry = query.data;
   return (
     <Screen
       title={entry?.name}
       subtitle={entry && describeEntry(entry)}
-      actions={
-        entry && (
-          <IconButton
-            label="Share"
-            icon={Share}
-            onPress={() => share({ title: entry.name, path: `/directory/${encodeURIComponent(id)}` })}
-          />
-        )
-      }
+      actions={entry && <ShareButton title={entry.name} path={`/directory/${encodeURIComponent(id)}`} />}
     >
       <Loaded query={query}>{(data) => <ContactCard entry={data} />}</Loaded>
     </Screen>

@@ -4,13 +4,13 @@ import { linkedText } from '@campus/core/rich-text';
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useCampus, useDevice, useNow, usePublic, useZoneNote } from '../../data';
 import { applyListFallback } from '../../data/list-fallback';
-import { Loaded, type Screens, useShare } from '../../shell';
+import { Loaded, type Screens } from '../../shell';
 import { RichTextView } from '../../shell/rich-text-view';
-import { Banner, Card, IconButton, Row, Screen, Section } from '../../ui';
+import { ShareButton } from '../../shell/share-button';
+import { Banner, Card, Row, Screen, Section } from '../../ui';
 import { EventActions } from './event-actions';
 
 function EventDetails({ event }: { event: CampusEvent }): ReactNode {
@@ -44,21 +44,12 @@ function EventDetails({ event }: { event: CampusEvent }): ReactNode {
 
 export function EventScreen({ id }: Screens['Event']): ReactNode {
   const query = applyListFallback(usePublic(getEvent, { id }), usePublic(listEvents, {}), id);
-  const share = useShare();
   const event = query.data;
   return (
     <Screen
       title={event?.title}
       subtitle={event?.category}
-      actions={
-        event && (
-          <IconButton
-            label="Share"
-            icon={Share}
-            onPress={() => share({ title: event.title, path: `/events/${id}` })}
-          />
-        )
-      }
+      actions={event && <ShareButton title={event.title} path={`/events/${id}`} />}
     >
       <Loaded query={query}>{(loaded) => <EventDetails event={loaded} />}</Loaded>
     </Screen>

@@ -1,17 +1,13 @@
 import { buildCallLink } from '@campus/core/features/directory/contact-links';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useCampus, useDevice } from '../../data';
-import { Card, EmptyState, Row, Screen, Text, toast } from '../../ui';
+import { useCampus } from '../../data';
+import { useOpenOutside } from '../../shell';
+import { Card, EmptyState, Row, Screen, Text } from '../../ui';
 
 export function EmergencyScreen(): ReactNode {
   const { emergencyNumbers } = useCampus().campus;
-  const { links } = useDevice();
-
-  async function call(phone: string): Promise<void> {
-    const url = buildCallLink(phone);
-    if (!url || !(await links.openOutside(url))) toast.error(`This device can't call. Dial ${phone}.`);
-  }
+  const openOutside = useOpenOutside();
 
   return (
     <Screen>
@@ -27,7 +23,7 @@ export function EmergencyScreen(): ReactNode {
               title={name}
               detail={note}
               label={`Call ${name}, ${phone}. ${note ?? ''}`}
-              onPress={() => call(phone)}
+              onPress={() => openOutside(buildCallLink(phone), `This device can't call. Dial ${phone}.`)}
             >
               <Text kind="section" tabular>
                 {phone}

@@ -1,17 +1,14 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useSignIn } from '../../session';
-import type { HomeCard } from '../../shell';
-import { Card, EmptyState } from '../../ui';
+import { type HomeCard, SignInPrompt } from '../../shell';
+import { Card } from '../../ui';
 
 const title = 'Your classes';
 
 function SignInCard(): ReactNode {
-  const signIn = useSignIn();
   return (
     <Card title={title} icon={CalendarClock}>
-      <EmptyState icon={Lock} message="Sign in to see this" action={{ label: 'Sign in', onPress: signIn }} />
+      <SignInPrompt />
     </Card>
   );
 }

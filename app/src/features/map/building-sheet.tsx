@@ -3,10 +3,9 @@ import { describeBuilding } from '@campus/core/features/buildings/kind-names';
 import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
-import { useGo } from '../../shell';
-import { ZoneNote } from '../../shell/zone-note';
+import { useGo, ZoneNote } from '../../shell';
 import { Button, Inline, Picture, SheetPanel, Stack, Text, useAnnounce } from '../../ui';
-import { ButtonRow } from '../buildings/button-row';
+import { ButtonRow } from '../../ui/button-row';
 import { OpenStatus } from '../buildings/open-status';
 
 export function BuildingSheet({ building, onClose }: { building: Building; onClose: () => void }): ReactNode {

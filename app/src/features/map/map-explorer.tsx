@@ -17,8 +17,8 @@ import { useRouteOverlay } from './shuttles/use-route-overlay';
 import { useAndroidBack } from './use-android-back';
 import { useFilteredBuildings } from './use-filtered-buildings';
 import { useMapFocus } from './use-map-focus';
-import { createLocationPin } from './use-my-location';
 import { CampusMap } from './view/campus-map';
+import { createLocationPin } from './view/pins';
 
 const NO_BUILDINGS: Building[] = [];
 const NO_SELECTION = { building: undefined, route: undefined, stop: undefined };

@@ -2,9 +2,10 @@ import { metresBetween, type Position } from '@campus/core/geo';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { useCampus } from '../../data';
+import { useOpenSettingsAction } from '../../shell';
 import { IconButton, toast } from '../../ui';
 import { useBuildings } from '../buildings/queries';
-import { useMyLocation, useOpenSettingsAction } from './use-my-location';
+import { useMyLocation } from './use-my-location';
 
 /** Farther than this from every building, the base map has nothing to show. */
 const MAX_CAMPUS_DISTANCE_M = 1000;
@@ -13,7 +14,7 @@ export function MyLocationButton({ onLocate }: { onLocate: (position: Position) 
   const { center } = useCampus().campus;
   const buildings = useBuildings().data?.items ?? [];
   const { isLocating, locate } = useMyLocation();
-  const openSettings = useOpenSettingsAction();
+  const openSettings = useOpenSettingsAction('precise location');
 
   const isNearCampus = (position: Position): boolean =>
     [center, ...buildings].some((landmark) => metresBetween(landmark, position) <= MAX_CAMPUS_DISTANCE_M);

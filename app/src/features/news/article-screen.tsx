@@ -2,13 +2,13 @@ import { getArticleLayout } from '@campus/core/features/news/article-layout';
 import { type Article, getArticle, listNews } from '@campus/core/features/news/contract';
 import { formatDateline } from '@campus/core/features/news/dateline';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useCampus, useDevice, useNow, usePublic } from '../../data';
 import { applyListFallback } from '../../data/list-fallback';
-import { Loaded, type Screens, useShare } from '../../shell';
+import { Loaded, type Screens } from '../../shell';
 import { RichTextView } from '../../shell/rich-text-view';
-import { Button, IconButton, Picture, Screen, Stack, Text } from '../../ui';
+import { ShareButton } from '../../shell/share-button';
+import { Button, Picture, Screen, Stack, Text } from '../../ui';
 
 function ArticleContent({ article }: { article: Article }): ReactNode {
   const { imageUrl, imageAlt, url } = article;
@@ -35,7 +35,6 @@ export function ArticleScreen({ id }: Screens['Article']): ReactNode {
   const query = applyListFallback(usePublic(getArticle, { id }), usePublic(listNews, {}), id);
   const { zone, format } = useCampus();
   const now = useNow();
-  const share = useShare();
   const article = query.data;
   return (
     <Screen
@@ -43,15 +42,7 @@ export function ArticleScreen({ id }: Screens['Article']): ReactNode {
       subtitle={
         article && [article.author, formatDateline(article, zone, format, now)].filter(Boolean).join(' · ')
       }
-      actions={
-        article && (
-          <IconButton
-            label="Share"
-            icon={Share}
-            onPress={() => share({ title: article.title, path: `/news/${id}` })}
-          />
-        )
-      }
+      actions={article && <ShareButton title={article.title} path={`/news/${id}`} />}
     >
       <Loaded query={query}>{(loaded) => <ArticleContent article={loaded} />}</Loaded>
     </Screen>

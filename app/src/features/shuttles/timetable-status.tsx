@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { Loaded } from '../../shell';
-import { ZoneNote } from '../../shell/zone-note';
+import { Loaded, ZoneNote } from '../../shell';
 import { useTimetable } from './use-timetable';
 
 /** The timetable query's loading, error and offline states, and the time zone note. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { useOpenSettingsAction } from '../../../shell';
 import { Banner } from '../../../ui';
-import { useOpenSettingsAction } from '../use-my-location';
 import type { DirectionsError } from './use-directions';
 
 const messages: Record<DirectionsError, string> = {
@@ -19,7 +19,7 @@ export function ErrorBanner({
   error: DirectionsError;
   avoidSteps: boolean;
 }): ReactNode {
-  const openSettings = useOpenSettingsAction();
+  const openSettings = useOpenSettingsAction('precise location');
   const needsPermission = error === 'denied' || error === 'approximate';
   const message =
     error === 'no-path' && avoidSteps ? 'The campus map has no way there without steps.' : messages[error];

@@ -9,8 +9,8 @@ import { Platform } from 'react-native';
 import { useGoBack } from '../../../shell';
 import { IconButton, Inline, Stack, useColors } from '../../../ui';
 import { useBuildings } from '../../buildings/queries';
-import { createLocationPin } from '../use-my-location';
 import { CampusMap } from '../view/campus-map';
+import { createLocationPin } from '../view/pins';
 import { createBuildingPin } from '../view/use-building-pins';
 import type { Directions } from './use-directions';
 

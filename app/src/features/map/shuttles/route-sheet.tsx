@@ -5,8 +5,7 @@ import { describeDepartureTime, NO_MORE_DEPARTURES } from '@campus/core/features
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useCampus, useNow, usePublic } from '../../../data';
-import { useGo, useSetParams } from '../../../shell';
-import { ZoneNote } from '../../../shell/zone-note';
+import { useGo, useSetParams, ZoneNote } from '../../../shell';
 import { Button, Chips, SheetPanel, Text } from '../../../ui';
 import { useTimetable } from '../../shuttles/use-timetable';
 

@@ -1,5 +1,6 @@
 import type { Building, BuildingKind } from '@campus/core/features/buildings/contract';
 import { type LabelledPin, PIN_SIZE, SELECTED_PIN_SIZE } from '@campus/core/features/map/label-layout';
+import type { Position } from '@campus/core/geo';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapMarker } from '../../../device/map-view';
@@ -74,12 +75,16 @@ export function ClusterPin({ count }: { count: string | number }): ReactNode {
   );
 }
 
-export function LocationDot(): ReactNode {
+function LocationDot(): ReactNode {
   return (
     <View style={styles.halo}>
       <Pin size={18} color="#1A73E8" borderColor="white" />
     </View>
   );
+}
+
+export function createLocationPin(position: Position): MapPin {
+  return { id: 'my-location', position, label: '', render: () => <LocationDot /> };
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,6 @@
-import type { Position } from '@campus/core/geo';
 import { useMutation } from '@tanstack/react-query';
 import { useDevice } from '../../data';
 import type { LocationResult } from '../../device/device';
-import { type Action, toast } from '../../ui';
-import { LocationDot, type MapPin } from './view/pins';
 
 interface MyLocation {
   /** Undefined before the first request and during each request. */
@@ -22,19 +19,4 @@ export function useMyLocation(): MyLocation {
     mutationFn: () => location.locate().catch((): LocationResult => ({ status: 'unavailable' })),
   });
   return { result: data, isLocating: isPending, locate: mutateAsync };
-}
-
-export function useOpenSettingsAction(): Action {
-  const { links } = useDevice();
-  return {
-    label: 'Open settings',
-    async onPress() {
-      const opened = await links.openSettings('app');
-      if (!opened) toast.info("Allow location in this browser's site settings.");
-    },
-  };
-}
-
-export function createLocationPin(position: Position): MapPin {
-  return { id: 'my-location', position, label: '', render: () => <LocationDot /> };
 }

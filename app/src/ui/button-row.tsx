@@ -1,14 +1,12 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Inline } from '../../ui';
+import { Inline } from './layout';
 
 /** Buttons share one line, and wrap when the text is large. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <Inline wrap>
-      {Children.map(children, (button) => (
-        <View style={styles.cell}>{button}</View>
-      ))}
+      {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
     </Inline>
   );
 }

@@ -1,3 +1,0 @@
-import type { AppFeature } from '../../shell/feature';
-
-export const classChanges: AppFeature = {};

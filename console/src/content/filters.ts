@@ -30,13 +30,13 @@ export function choiceFilter(label: string, field: string, choices: Record<strin
   return { name: `by-${field}`, label, choices: Object.fromEntries(conditions) };
 }
 
-/** Upcoming or past. A field that holds a date with no time is compared with `today`. */
-export function timeFilter(field: string, present: 'now' | 'today' = 'now'): Filter {
-  const upcoming = `${field}.from=${present}`;
+/** Upcoming or past, by an instant in `field`. */
+export function timeFilter(field: string): Filter {
+  const upcoming = `${field}.from=now`;
   return {
     name: 'when',
     label: 'When',
-    choices: { [upcoming]: 'Upcoming', [`${field}.before=${present}`]: 'Past' },
+    choices: { [upcoming]: 'Upcoming', [`${field}.before=now`]: 'Past' },
     initial: upcoming,
   };
 }

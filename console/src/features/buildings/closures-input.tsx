@@ -1,9 +1,10 @@
 import AddIcon from '@mui/icons-material/Add';
 import RemoveIcon from '@mui/icons-material/Close';
 import type { Closure } from '@campus/core/features/buildings/contract';
-import { Box, Button, IconButton, TextField, Typography } from '@mui/material';
+import { Box, Button, IconButton, TextField } from '@mui/material';
 import type { ReactNode } from 'react';
 import { type FieldErrors, useController } from 'react-hook-form';
+import { InputGroup } from '../../inputs/input-group';
 import type { InputProps } from '../../inputs/input-props';
 
 interface ClosureRowProps {
@@ -61,13 +62,7 @@ export function ClosuresInput({ source, label }: InputProps): ReactNode {
   const closures = (field.value as Closure[] | null) ?? [];
   const errors = fieldState.error as FieldErrors<Closure>[] | undefined;
   return (
-    <Box role="group" aria-label={label} sx={{ mb: 2 }}>
-      <Typography variant="overline" component="div">
-        {label}
-      </Typography>
-      <Typography variant="body2" sx={{ color: 'text.secondary', mb: 1 }}>
-        Holidays and other days when it doesn't open.
-      </Typography>
+    <InputGroup label={label} hint="Holidays and other days when it doesn't open.">
       {closures.map((closure, index) => (
         <ClosureRow
           key={index}
@@ -87,6 +82,6 @@ export function ClosuresInput({ source, label }: InputProps): ReactNode {
       >
         Add a closure
       </Button>
-    </Box>
+    </InputGroup>
   );
 }

@@ -1,8 +1,9 @@
 import { WEEKDAYS } from '@campus/core/campus-time';
 import type { OpeningPeriod } from '@campus/core/features/buildings/contract';
-import { Box, Button, FormHelperText, Typography } from '@mui/material';
+import { Box, Button, FormHelperText } from '@mui/material';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { InputGroup } from '../../inputs/input-group';
 import type { InputProps } from '../../inputs/input-props';
 import { DayHoursRow, type TimeRange } from './day-hours-row';
 
@@ -32,14 +33,10 @@ export function WeeklyHoursInput({ source, label }: InputProps): ReactNode {
   }
 
   return (
-    <Box role="group" aria-label={label} sx={{ mb: 2.5 }}>
-      <Typography variant="overline" component="div">
-        {label}
-      </Typography>
-      <Typography variant="body2" sx={{ color: 'text.secondary', mb: 1 }}>
-        In campus time. Hours may run past midnight. With no day ticked, the app shows neither open nor
-        closed.
-      </Typography>
+    <InputGroup
+      label={label}
+      hint="In campus time. Hours may run past midnight. With no day ticked, the app shows neither open nor closed."
+    >
       {DAY_NAMES.map((dayName, index) => (
         <DayHoursRow
           key={dayName}
@@ -64,6 +61,6 @@ export function WeeklyHoursInput({ source, label }: InputProps): ReactNode {
           Always open
         </Button>
       </Box>
-    </Box>
+    </InputGroup>
   );
 }

@@ -1,9 +1,10 @@
 import { position as positionSchema } from '@campus/core/api/schemas';
 import type { Position } from '@campus/core/geo';
-import { Box, Skeleton, Typography } from '@mui/material';
+import { Box, Skeleton } from '@mui/material';
 import { lazy, type ReactNode, Suspense, useMemo } from 'react';
 import { NumberInput } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { InputGroup } from '../../inputs/input-group';
 import { InputRow } from '../../inputs/input-row';
 
 const MAP_HEIGHT = 340;
@@ -13,38 +14,24 @@ const COORDINATE_DECIMALS = 6;
 const PositionMap = lazy(async () => ({ default: (await import('./position-map')).PositionMap }));
 
 interface PositionInputProps {
-  label?: string;
-  latSource?: string;
-  lngSource?: string;
   /** Adds an input for a radius in metres, which the map draws as a circle. */
   radius?: { source: string; label: string; helperText?: string };
 }
 
-export function PositionInput({
-  label = 'Position',
-  latSource = 'lat',
-  lngSource = 'lng',
-  radius,
-}: PositionInputProps): ReactNode {
+export function PositionInput({ radius }: PositionInputProps): ReactNode {
   const { setValue, formState } = useFormContext();
-  const sources = radius ? [latSource, lngSource, radius.source] : [latSource, lngSource];
+  const sources = radius ? ['lat', 'lng', radius.source] : ['lat', 'lng'];
   const [lat, lng, radiusMetres] = useWatch({ name: sources }) as unknown[];
   const position = useMemo(() => positionSchema.safeParse({ lat, lng }).data, [lat, lng]);
   const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
 
   function setPosition(next: Position): void {
-    setValue(latSource, Number(next.lat.toFixed(COORDINATE_DECIMALS)), options);
-    setValue(lngSource, Number(next.lng.toFixed(COORDINATE_DECIMALS)), options);
+    setValue('lat', Number(next.lat.toFixed(COORDINATE_DECIMALS)), options);
+    setValue('lng', Number(next.lng.toFixed(COORDINATE_DECIMALS)), options);
   }
 
   return (
-    <Box role="group" aria-label={label} sx={{ mt: 1 }}>
-      <Typography variant="overline" component="div">
-        {label}
-      </Typography>
-      <Typography variant="body2" sx={{ color: 'text.secondary' }}>
-        Click the map or drag the pin, or type the coordinates.
-      </Typography>
+    <InputGroup label="Position" hint="Click the map or drag the pin, or type the coordinates.">
       <Box sx={{ my: 1.5 }}>
         <Suspense fallback={<Skeleton variant="rounded" height={MAP_HEIGHT} />}>
           <PositionMap
@@ -56,10 +43,10 @@ export function PositionInput({
         </Suspense>
       </Box>
       <InputRow>
-        <NumberInput source={latSource} label="Latitude" />
-        <NumberInput source={lngSource} label="Longitude" />
+        <NumberInput source="lat" label="Latitude" />
+        <NumberInput source="lng" label="Longitude" />
         {radius && <NumberInput {...radius} min={0} step={10} />}
       </InputRow>
-    </Box>
+    </InputGroup>
   );
 }

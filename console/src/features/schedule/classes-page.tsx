@@ -5,13 +5,13 @@ import { Button } from '@mui/material';
 import type { ReactNode } from 'react';
 import { Link, useSearchParams } from 'react-router-dom';
 import { useApiQuery } from '../../data/use-api';
+import { useToday } from '../../data/use-today';
 import { EmptyState } from '../../ui/empty-state';
 import { PageFrame } from '../../ui/page-frame';
 import { Panel } from '../../ui/panel';
 import { QueryView } from '../../ui/query-view';
 import { SectionTable } from './section-table';
 import { TermTable } from './term-table';
-import { useToday } from './use-today';
 
 function Terms({ terms }: { terms: TermSummary[] }): ReactNode {
   const today = useToday();

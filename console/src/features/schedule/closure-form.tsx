@@ -8,10 +8,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { schemaResolver } from '../../content/editor/schema-resolver';
 import { useApiMutation } from '../../data/use-api';
 import { useCampus } from '../../data/use-campus';
+import { useToday } from '../../data/use-today';
 import { InputRow } from '../../inputs/input-row';
 import { Panel } from '../../ui/panel';
 import { calendarEndpoints } from './calendar-endpoints';
-import { useToday } from './use-today';
 
 function DayShortcuts({ today }: { today: IsoDate }): ReactNode {
   const { setValue } = useFormContext<AcademicDateFields>();

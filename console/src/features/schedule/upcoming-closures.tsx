@@ -6,10 +6,10 @@ import { Confirm } from 'react-admin';
 import { Link } from 'react-router-dom';
 import { useApiMutation, useApiQuery } from '../../data/use-api';
 import { useCampus } from '../../data/use-campus';
+import { useToday } from '../../data/use-today';
 import { Panel } from '../../ui/panel';
 import { QueryView } from '../../ui/query-view';
 import { calendarEndpoints } from './calendar-endpoints';
-import { useToday } from './use-today';
 
 function ClosureRow({ closure }: { closure: AcademicDateFields & { id: string } }): ReactNode {
   const dates = formatDateRange(closure, useCampus().format, 'long');

@@ -1,7 +1,8 @@
 import { SAFE_LINK } from '@campus/core/rich-text';
-import { Button, Dialog, DialogActions, DialogContent, DialogTitle, TextField } from '@mui/material';
+import { TextField } from '@mui/material';
 import type { Editor } from '@tiptap/react';
-import { type ReactNode, type SyntheticEvent, useState } from 'react';
+import { type ReactNode, useState } from 'react';
+import { FormDialog } from '../../ui/form-dialog';
 
 interface PromptProps {
   title: string;
@@ -16,36 +17,22 @@ interface PromptProps {
 function Prompt({ title, label, hint, initial = '', accepts, onAnswer, onClose }: PromptProps): ReactNode {
   const [typed, setTyped] = useState(initial);
   const [refused, setRefused] = useState(false);
-  function submit(event: SyntheticEvent): void {
-    event.preventDefault();
-    // React would pass the event on to the record's form, which this dialog is opened from.
-    event.stopPropagation();
+  function submitAnswer(): void {
     if (!accepts(typed.trim())) return setRefused(true);
     onClose();
     onAnswer(typed.trim());
   }
   return (
-    <Dialog open fullWidth maxWidth="xs" onClose={onClose}>
-      <form onSubmit={submit}>
-        <DialogTitle>{title}</DialogTitle>
-        <DialogContent sx={{ pb: 0 }}>
-          <TextField
-            autoFocus
-            label={label}
-            helperText={hint}
-            error={refused}
-            value={typed}
-            onChange={({ target }) => setTyped(target.value)}
-          />
-        </DialogContent>
-        <DialogActions sx={{ p: 3, pt: 2 }}>
-          <Button onClick={onClose}>Cancel</Button>
-          <Button type="submit" variant="contained">
-            Done
-          </Button>
-        </DialogActions>
-      </form>
-    </Dialog>
+    <FormDialog title={title} submitLabel="Done" onSubmit={submitAnswer} onClose={onClose}>
+      <TextField
+        autoFocus
+        label={label}
+        helperText={hint}
+        error={refused}
+        value={typed}
+        onChange={({ target }) => setTyped(target.value)}
+      />
+    </FormDialog>
   );
 }
 

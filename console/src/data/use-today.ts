@@ -1,6 +1,6 @@
 import { dateAt, type IsoDate, MINUTE } from '@campus/core/campus-time';
 import { useQuery } from '@tanstack/react-query';
-import { useCampus } from '../../data/use-campus';
+import { useCampus } from './use-campus';
 
 /** Returns the campus date, which advances in a tab that is left open overnight. */
 export function useToday(): IsoDate {

@@ -1,8 +1,12 @@
 import { execFileSync, spawnSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { accessTokens } from '@campus/server/features/accounts/access-tokens';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import writeWorkbook from 'write-excel-file/node';
+import { queryOnce } from '../../dev/postgres';
 import rootManifest from '../../package.json';
 import { SECRET_KEY } from '../support/campus';
 import { createDatabase } from '../support/databases';
@@ -13,6 +17,10 @@ import { startServerProcess } from '../support/server-process';
 const installDirectory = mkdtempSync(join(tmpdir(), 'campus-production-'));
 const CAMPUS_DIR = join(installDirectory, 'campus');
 const INSTALL_TIMEOUT_MS = 600_000;
+const resourceRows = [
+  ['Group', 'Title', 'URL'],
+  ['Library', 'Catalog', 'https://library.avonside.example'],
+];
 let settings;
 
 function runNpm(args: string[], env = {}) {
@@ -101,6 +109,31 @@ test('serves metrics on METRICS_PORT only', async () => {
   expect(await (await fetch(`http://localhost:${METRICS_PORT}/metrics`)).text()).toMatch(
     /http_request_duration_seconds_count\{.*status="404"\} 1/,
   );
+});
+
+test('the server reads an uploaded workbook in its worker thread', async () => {
+  expect(runNpm(['run', 'campus', '--', 'grant', 'A1', 'admin']).status).toBe(0);
+  const [{ id: userId }] = await queryOnce(
+    settings.DATABASE_URL,
+    `insert into users (issuer, subject, university_id, display_name, roles, persona, created_at, signed_in_at)
+     values ('test', 'admin', 'A1', 'Admin', '{staff}', 'staff', now(), now()) returning id`,
+  );
+  const viewer = { userId, sessionId: randomUUID(), universityId: 'A1', roles: ['staff' as const] };
+  const accessToken = accessTokens(settings).issue(viewer, Date.now() + INSTALL_TIMEOUT_MS);
+  const { url } = await startServerProcess(settings, installDirectory);
+
+  const response = await fetch(`${url}/uploads/resources?fileName=links.xlsx`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/octet-stream' },
+    body: await writeWorkbook(resourceRows).toBuffer(),
+  });
+  expect((await response.json()).table.headers).toContainEqual({ name: 'Title', sample: 'Catalog' });
+});
+
+test('the command reads a workbook in its worker thread', async () => {
+  const path = join(installDirectory, 'links.xlsx');
+  await writeWorkbook(resourceRows).toFile(path);
+  expect(runNpm(['run', 'campus', '--', 'preview', 'resources', path]).stdout).toContain('"title":"Catalog"');
 });
 
 test('exits cleanly on SIGTERM', async () => {

@@ -147,6 +147,26 @@ describe('bad input', () => {
     expect(events).toMatchObject([{ title: 'Good' }]);
   });
 
+  test('too many endless series are refused before the rest of the file is parsed', async () => {
+    const series = Array.from({ length: 1000 }, (_, index) =>
+      buildEvent(`Class ${index}`, { RRULE: 'FREQ=DAILY' }),
+    );
+    let parsedCount = 0;
+    const reading = readFile(buildCalendar(...series), { progress: (count) => (parsedCount = count) });
+    await expect(reading).rejects.toThrow('more than 100,000 events');
+    expect(parsedCount).toBe(200);
+  });
+
+  test.each(['COUNT=1', 'UNTIL=20270311T120000Z'])(
+    'many daily series that end with %s are accepted',
+    async (end) => {
+      const series = Array.from({ length: 300 }, (_, index) =>
+        buildEvent(`Class ${index}`, { RRULE: `FREQ=DAILY;${end}` }),
+      );
+      expect((await readEvents(...series)).events).toHaveLength(300);
+    },
+  );
+
   test('a web page is refused', async () => {
     await expect(readFile('<html>Sign in</html>')).rejects.toThrow('not an iCalendar');
   });

@@ -75,6 +75,17 @@ describe('bad input', () => {
     expect(articles).toMatchObject([{ title: '&custom;' }]);
   });
 
+  test('a feed large enough for the worker thread is read like a small one', async () => {
+    const item = buildRssItem('First', { 'content:encoded': '<p>Café</p>' });
+    expect(await readFeed(buildRss(item, ' '.repeat(600_000)))).toEqual(await readFeed(buildRss(item)));
+  });
+
+  test('a web page large enough for the worker thread is refused', async () => {
+    await expect(readFeed(`<html>${'News '.repeat(120_000)}</html>`)).rejects.toThrow(
+      'not an RSS or Atom feed',
+    );
+  });
+
   test('a web page is refused', async () => {
     await expect(readFeed('<html><body>News</body></html>')).rejects.toThrow('not an RSS or Atom feed');
   });

@@ -9,13 +9,13 @@ const STREAM_CHUNK_BYTES = 64 * 1024;
 const readRows = (text: string) =>
   withFile('table.csv', text, async (file) => {
     const rows = [];
-    for await (const batch of readCsvBatches(file, ',')) rows.push(...batch);
+    for await (const batch of readCsvBatches(file, ',', 2)) rows.push(...batch);
     return rows;
   });
 
 const trimCells = (cells: string[]) => cells.map((cell) => cell.trim());
 
-test('text without quotes splits into the same rows as csv-parse gives', async () => {
+test('rows of any length are read as csv-parse reads the whole text', async () => {
   const unquotedText = fc.string({ unit: fc.constantFrom('a', 'é', ' ', ',', '\r', '\n'), size: 'medium' });
   await fc.assert(
     fc.asyncProperty(unquotedText, async (text) => {
@@ -53,4 +53,10 @@ test('an unquoted row over 1 MB is refused', async () => {
   await expect(readRows(`name\n${'a'.repeat(2 * 1024 * 1024)}`)).rejects.toThrow(
     'line 2: the row is over the limit of 1 MB',
   );
+});
+
+test('reading uneven rows leaves Error.stackTraceLimit unchanged', async () => {
+  const { stackTraceLimit } = Error;
+  await readRows('a\nb,c,d\n');
+  expect(Error.stackTraceLimit).toBe(stackTraceLimit);
 });

@@ -1,4 +1,5 @@
-import { type AtomFeed, DetectError, type MediaNs, parseFeed, type RssFeed } from 'feedsmith';
+import { type AtomFeed, type MediaNs, parseFeed, type RssFeed } from 'feedsmith';
+import { callInWorker } from '../../imports/call-in-worker';
 import { ImportRefused } from '../../imports/reading';
 
 /** An RSS item or an Atom entry, as its feed wrote it. */
@@ -14,12 +15,16 @@ export interface FeedItem {
   picture: { url?: string; alt?: string };
 }
 
+type ParsedFeed = ReturnType<typeof parseFeed<string>>;
+
 export interface NewsFeed {
   title: string;
   link: string | undefined;
   items: FeedItem[];
 }
 
+/** A shorter document is parsed in less time than a worker takes to start. */
+const MIN_WORKER_TEXT_LENGTH = 500_000;
 const ROOT_END_TAG = /<\/(\w+:)?(rss|feed|rdf)\s*>/i;
 
 // RSS doesn't say whether a title is text or HTML. Only plain formatting tags are taken as such.
@@ -70,9 +75,12 @@ function atomItem(entry: AtomFeed.Entry<string>): FeedItem {
   };
 }
 
-export function parseNewsFeed(text: string, fileName: string): NewsFeed {
+export async function parseNewsFeed(text: string, fileName: string): Promise<NewsFeed> {
   try {
-    const { format, feed } = parseFeed(text);
+    const { format, feed } =
+      text.length < MIN_WORKER_TEXT_LENGTH
+        ? parseFeed(text)
+        : await callInWorker<ParsedFeed>('feedsmith', 'parseFeed', text);
     // The parser accepts a document that stops between two tags, which would blank the last item's text.
     if (format !== 'json' && !ROOT_END_TAG.test(text))
       throw new SyntaxError('The root element is not closed.');
@@ -85,7 +93,7 @@ export function parseNewsFeed(text: string, fileName: string): NewsFeed {
     if (format !== 'json')
       return { title: feed.title ?? '', link: feed.link, items: (feed.items ?? []).map(rssItem) };
   } catch (error) {
-    if (!(error instanceof DetectError))
+    if ((error as Error).name !== 'DetectError')
       throw new ImportRefused(`${fileName} is not well-formed XML. It may have been cut short.`);
   }
   throw new ImportRefused(`${fileName} is not an RSS or Atom feed.`);

@@ -26,7 +26,7 @@ async function* readNews(reading: Reading): AsyncIterable<SourceRecord<ArticleFi
   const { parseNewsFeed } = await import('./feed-items');
   const { articleFieldsOf } = await import('./article-fields');
   const text = (await readText(reading.file, MAX_MEGABYTES)).replaceAll('\0', '');
-  const feed = parseNewsFeed(text, reading.file.name);
+  const feed = await parseNewsFeed(text, reading.file.name);
   const lines = itemLines(text);
   const zone = zoneNamed(reading.zone ?? 'UTC', reading.now);
   for (const [index, item] of feed.items.entries()) {

@@ -1,14 +1,15 @@
 import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream';
-import { CsvError, type Options, parse } from 'csv-parse';
+import { pipeline, type TransformCallback } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { CsvError, type Options, Parser } from 'csv-parse';
 import { MEGABYTE, utf8Decoder } from '../file-text';
 import { type ImportFile, ImportRefused } from '../reading';
 import type { GridRow } from './grid';
 
-// From 100 live rows on, V8 may start allocating every row in the old generation, which doubles peak memory.
-const BATCH_SIZE = 64;
+// csv-parse buffers all the rows of a chunk. From 100 live rows on, V8 may start allocating every row in the
+// old generation, which doubles peak memory.
 const PARSER_CHUNK_BYTES = 2048;
-const LINE_BREAK = /\r\n|\n|\r/;
+const MAX_UNEVEN_ROWS = 500_000;
 
 export const csvOptions = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -18,74 +19,45 @@ export const csvOptions = {
   max_record_size: MEGABYTE,
 } satisfies Options;
 
+/** csv-parse creates an Error for each row whose length differs from the first's. Its stack trace is most of the cost. */
+class TracelessParser extends Parser {
+  override _transform(chunk: Buffer, encoding: BufferEncoding, callback: TransformCallback): void {
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = 0;
+    try {
+      super._transform(chunk, encoding, callback);
+    } finally {
+      Error.stackTraceLimit = stackTraceLimit;
+    }
+  }
+}
+
 const countLines = (cells: string[]): number =>
   cells.reduce((lines, cell) => (cell.includes('\n') ? lines + cell.split('\n').length - 1 : lines), 1);
 
-async function* readChunks(file: ImportFile): AsyncIterable<string> {
+async function* readChunks(file: ImportFile, prefix: string): AsyncIterable<Buffer> {
   const decode = utf8Decoder(file.name);
-  for await (const bytes of createReadStream(file.path)) yield decode(bytes as Buffer);
-  yield decode();
-}
-
-/** Yields each chunk's complete lines. */
-async function* readLines(file: ImportFile): AsyncIterable<string[]> {
-  let lineCount = 0;
-  let partialLine = '';
-  let endedWithCarriageReturn = false;
-  for await (const chunk of readChunks(file)) {
-    // A chunk boundary can fall inside a CRLF.
-    const text = endedWithCarriageReturn && chunk.startsWith('\n') ? chunk.slice(1) : chunk;
-    endedWithCarriageReturn = chunk.endsWith('\r');
-    const lines = (partialLine + text).split(LINE_BREAK);
-    partialLine = lines.pop() ?? '';
-    lineCount += lines.length;
-    yield lines;
-    if (partialLine.length > csvOptions.max_record_size)
-      throw new ImportRefused(`${file.name}, line ${lineCount + 1}: the row is over the limit of 1 MB.`);
-  }
-  if (partialLine.trim()) yield [partialLine];
-}
-
-async function hasQuotes(file: ImportFile): Promise<boolean> {
-  for await (const bytes of createReadStream(file.path)) if ((bytes as Buffer).includes('"')) return true;
-  return false;
-}
-
-/** Whether every quote encloses a whole value that holds no delimiter, quote or line break. */
-async function isSplittable(file: ImportFile, delimiter: string): Promise<boolean> {
-  if (!(await hasQuotes(file))) return true;
-  const value = `(?:"[^"${delimiter}]*"|[^"${delimiter}]*)`;
-  const simpleRow = new RegExp(`^${value}(?:[${delimiter}]${value})*$`);
-  for await (const lines of readLines(file))
-    if (lines.some((text) => text.includes('"') && !simpleRow.test(text))) return false;
-  return true;
-}
-
-const removeQuotes = (cell: string): string => (cell.startsWith('"') ? cell.slice(1, -1) : cell);
-
-async function* splitBatches(file: ImportFile, delimiter: string): AsyncIterable<GridRow[]> {
-  let line = 1;
-  const splitRow = (text: string): GridRow => ({
-    line: line++,
-    cells: text.split(delimiter).map(removeQuotes),
-  });
-  for await (const lines of readLines(file)) {
-    for (let start = 0; start < lines.length; start += BATCH_SIZE)
-      yield lines.slice(start, start + BATCH_SIZE).map(splitRow);
-  }
-}
-
-/** csv-parse buffers all the rows of a chunk, so its chunks are about one batch long. */
-async function* readParserChunks(file: ImportFile): AsyncIterable<Buffer> {
-  for await (const chunk of readChunks(file)) {
-    const bytes = Buffer.from(chunk);
-    for (let start = 0; start < bytes.length; start += PARSER_CHUNK_BYTES)
+  yield Buffer.from(prefix);
+  for await (const fileChunk of createReadStream(file.path)) {
+    const bytes = Buffer.from(decode(fileChunk as Buffer));
+    for (let start = 0; start < bytes.length; start += PARSER_CHUNK_BYTES) {
       yield bytes.subarray(start, start + PARSER_CHUNK_BYTES);
+      await setImmediate();
+    }
   }
+  decode();
 }
 
-async function* parseBatches(file: ImportFile, delimiter: string): AsyncIterable<GridRow[]> {
-  const parser = pipeline(readParserChunks(file), parse({ ...csvOptions, delimiter }), () => undefined);
+/** Rows may have any length, but those of `usualCellCount` cells are read about eight times as fast. */
+export async function* readCsvBatches(
+  file: ImportFile,
+  delimiter: string,
+  usualCellCount: number,
+): AsyncIterable<GridRow[]> {
+  // An added first row, which `from` skips, sets the length that csv-parse expects. The file's may be a title.
+  const firstRow = `${delimiter.repeat(usualCellCount - 1)}\n`;
+  const parser = new TracelessParser({ ...csvOptions, delimiter, from: 2 });
+  pipeline(readChunks(file, firstRow), parser, () => undefined);
   let line = 1;
   try {
     for await (const first of parser) {
@@ -94,23 +66,19 @@ async function* parseBatches(file: ImportFile, delimiter: string): AsyncIterable
       for (let cells = first as string[] | null; cells; cells = parser.read() as string[] | null) {
         batch.push({ line, cells });
         line += countLines(cells);
-        if (batch.length === BATCH_SIZE) break;
       }
+      if (parser.info.invalid_field_length > MAX_UNEVEN_ROWS)
+        throw new ImportRefused(
+          `${file.name} has over ${MAX_UNEVEN_ROWS.toLocaleString('en')} rows that are blank or uneven. Export it with the same number of cells in every row.`,
+        );
       yield batch;
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const cause =
-      error.code === 'CSV_QUOTE_NOT_CLOSED'
-        ? 'a quotation mark is never closed. The file may be cut short.'
-        : error.message;
-    throw new ImportRefused(`${file.name}, at or after line ${line}: ${cause}`);
+    const causes: Record<string, string> = {
+      CSV_QUOTE_NOT_CLOSED: 'a quotation mark is never closed. The file may be cut short.',
+      CSV_MAX_RECORD_SIZE: 'the row is over the limit of 1 MB.',
+    };
+    throw new ImportRefused(`${file.name}, at or after line ${line}: ${causes[error.code] ?? error.message}`);
   }
-}
-
-/** Most large exports can be split at each delimiter, which is several times faster than csv-parse. */
-export async function* readCsvBatches(file: ImportFile, delimiter: string): AsyncIterable<GridRow[]> {
-  yield* (await isSplittable(file, delimiter))
-    ? splitBatches(file, delimiter)
-    : parseBatches(file, delimiter);
 }

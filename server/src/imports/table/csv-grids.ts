@@ -14,8 +14,9 @@ const separators = [',', ';', '\t', '|'];
 export async function csvGrids(file: ImportFile): Promise<Grid[]> {
   await refuseLargerThan(file, LIMIT_MEGABYTES);
   const start = utf8Decoder(file.name)(await buffer(createReadStream(file.path, { end: TOP_BYTES })));
-  return separators.map((delimiter) => ({
-    top: parseAll(start, { ...csvOptions, delimiter, to: TOP_ROWS, skip_records_with_error: true }),
-    batches: () => readCsvBatches(file, delimiter),
-  }));
+  return separators.map((delimiter) => {
+    const top = parseAll(start, { ...csvOptions, delimiter, to: TOP_ROWS, skip_records_with_error: true });
+    const usualCellCount = top.findLast((cells) => cells.length > 1)?.length ?? 1;
+    return { top, batches: () => readCsvBatches(file, delimiter, usualCellCount) };
+  });
 }

@@ -4,6 +4,8 @@ import { AmbiguousDate, dateOrderOf } from './date-cells';
 import { findHeader, type Header } from './find-header';
 
 const ROWS_BETWEEN_PROGRESS = 2000;
+/** Printable ASCII, with no space to trim and no formula escape. */
+const CLEAN_CELL = /^\w[ -~]*(?<! )$/;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|#{3,})$/;
 
 export interface Table<C extends Columns> {
@@ -35,6 +37,8 @@ function unescapeFormula(cell: string): string {
   return cell.startsWith('=') ? cell.replace(/^="([^"]*)"$/, '$1') : cell;
 }
 
+const cleanCell = (cell = ''): string => (CLEAN_CELL.test(cell) ? cell : unescapeFormula(tidy(cell)));
+
 /** A refusal that lists the file's headers, and says how to match them to fields. */
 export function missingColumns({ file }: Reading, fields: string[], headers: string[]): ImportRefused {
   return new ImportRefused(
@@ -47,13 +51,16 @@ function rowReader(
   columns: Columns,
   { headers, positions }: Header,
 ): (cells: string[], dateOrder?: DateOrder) => { row: object; problems: Problem[] } {
-  const fields = Object.entries(columns).map(([field, column]) => ({
-    ...column,
+  const fields = Object.entries(columns).map(([field, { filled, read }]) => ({
+    filled,
+    read,
     field,
     position: positions.get(field),
   }));
+  // Copying an object is faster than adding its properties one by one.
+  const blankRow = Object.fromEntries(fields.map(({ field }) => [field, undefined]));
   return (cells, dateOrder) => {
-    const row: Record<string, unknown> = {};
+    const row: Record<string, unknown> = { ...blankRow };
     if (cells.length > headers.length && cells.slice(headers.length).some(tidy)) {
       return {
         row,
@@ -64,7 +71,7 @@ function rowReader(
     }
     const problems: Problem[] = [];
     for (const { field, position, filled, read } of fields) {
-      const cell = position === undefined ? '' : unescapeFormula(tidy(cells[position]));
+      const cell = position === undefined ? '' : cleanCell(cells[position]);
       try {
         if (!cell && filled) throw new BadCell('It is empty.');
         if (cell.startsWith('#') && SPREADSHEET_ERROR.test(cell))

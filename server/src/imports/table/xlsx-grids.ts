@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
 import { isoInstant } from '@campus/core/campus-time';
+import { callInWorker } from '../call-in-worker';
 import { type ImportFile, ImportRefused } from '../reading';
 import { type Grid, type GridRow, TOP_ROWS } from './grid';
 import { convertErrorCellsToText } from './xlsx-error-cells';
 import { inspectWorkbook } from './xlsx-limits';
-import { parseWorkbookInWorker } from './xlsx-worker';
 
 const BATCH_SIZE = 1000;
 // A spreadsheet keeps a time of day as a moment on its day zero.
@@ -35,7 +35,11 @@ export async function readXlsxGrids(file: ImportFile): Promise<Grid[]> {
   try {
     const { hasErrorCells } = await inspectWorkbook(file);
     const bytes = await readFile(file.path);
-    const sheets = await parseWorkbookInWorker(hasErrorCells ? convertErrorCellsToText(bytes) : bytes);
+    const sheets = await callInWorker<{ data: unknown[][] }[]>(
+      'read-excel-file/node',
+      'default',
+      hasErrorCells ? convertErrorCellsToText(bytes) : bytes,
+    );
     return sheets.map(({ data }) => ({
       top: data.slice(0, TOP_ROWS).map((row) => row.map(formatCell)),
       batches: () => batchRows(data),

@@ -3,7 +3,7 @@ import type { RRule } from 'node-ical';
 
 export const MAX_DATES_IN_SERIES = 2000;
 const MAX_TIMES_PER_DAY = 4;
-const EXPANSION_TIMEOUT_MS = 2000;
+export const EXPANSION_TIMEOUT_MS = 2000;
 
 /** The expansion hit `EXPANSION_TIMEOUT_MS` or the library's iteration limit. */
 export class UnboundedRuleError extends Error {

@@ -6,8 +6,9 @@ import { groupBy } from '../../../group-by';
 import type { SourceRecord } from '../../../imports/content-import';
 import { ImportRefused, type Reading, zoneOf } from '../../../imports/reading';
 import { zoneNamed } from '../../../zones';
+import { estimateDateCount } from './estimate-dates';
 import { eventFieldsOf } from './event-fields';
-import { UnboundedRuleError } from './expand-rule';
+import { EXPANSION_TIMEOUT_MS, UnboundedRuleError } from './expand-rule';
 import { occurrencesOf, overlaps, type Period } from './occurrences';
 import { type Entry, parseEntry, textOf, uidOf } from './parse-entry';
 import { type CalendarText, splitCalendar } from './split-calendar';
@@ -16,6 +17,8 @@ const MAX_EVENTS = 100_000;
 /** Each one blocks the event loop until its timeout. */
 const MAX_UNBOUNDED_RULES = 2;
 const FILE_EXPANSION_TIMEOUT_MS = 120_000;
+/** After this long, the total time is projected from the progress so far. */
+const PROJECTION_DELAY_MS = 3000;
 const DAYS_EXPANDED = { back: 30, ahead: 400 };
 const ENTRIES_BETWEEN_PAUSES = 100;
 
@@ -27,10 +30,14 @@ export interface Calendar {
 
 async function parseEntriesByUid(text: CalendarText, zone: Zone, reading: Reading): Promise<Entry[][]> {
   const entries: Entry[] = [];
+  const { expanded } = periodsOf(reading, zone);
+  let estimatedDateCount = 0;
   const textsByUid = groupBy(text.entries, uidOf);
   for (const [index, entryText] of text.entries.entries()) {
     try {
-      entries.push(parseEntry(entryText, text.zones, zone));
+      const entry = parseEntry(entryText, text.zones, zone);
+      entries.push(entry);
+      estimatedDateCount += estimateDateCount(entry, expanded);
     } catch (error) {
       // The keys of a series follow from its dates, so those of a broken one are unknown.
       const uid = uidOf(entryText);
@@ -40,6 +47,7 @@ async function parseEntriesByUid(text: CalendarText, zone: Zone, reading: Readin
       const key = isSeries ? undefined : uid;
       reading.report({ key, line: entryText.line, cause: (error as Error).message });
     }
+    assertEventCount(reading, estimatedDateCount);
     if (index % ENTRIES_BETWEEN_PAUSES > 0) continue;
     reading.progress(index);
     await setImmediate();
@@ -67,7 +75,11 @@ function assertEventCount({ file }: Reading, eventCount: number): void {
 async function expandEntries(groups: Entry[][], zone: Zone, reading: Reading): Promise<Calendar['events']> {
   const { file, report } = reading;
   const { requested, expanded } = periodsOf(reading, zone);
-  const deadline = performance.now() + FILE_EXPANSION_TIMEOUT_MS;
+  const getCost = (entries: Entry[]): number =>
+    entries.reduce((sum, entry) => sum + 1 + estimateDateCount(entry, expanded), 0);
+  const totalCost = getCost(groups.flat());
+  const startedAt = performance.now();
+  let completedCost = 0;
   const events: Calendar['events'] = [];
   let unboundedRuleCount = 0;
   for (const entries of groups) {
@@ -88,7 +100,11 @@ async function expandEntries(groups: Entry[][], zone: Zone, reading: Reading): P
       report({ line, cause: (error as Error).message });
     }
     assertEventCount(reading, events.length);
-    if (unboundedRuleCount > MAX_UNBOUNDED_RULES || performance.now() > deadline)
+    completedCost += getCost(entries);
+    // A rule that timed out says nothing about the speed of the others.
+    const elapsedMs = performance.now() - startedAt - unboundedRuleCount * EXPANSION_TIMEOUT_MS;
+    const projectedMs = elapsedMs > PROJECTION_DELAY_MS ? (elapsedMs * totalCost) / completedCost : 0;
+    if (unboundedRuleCount > MAX_UNBOUNDED_RULES || projectedMs > FILE_EXPANSION_TIMEOUT_MS)
       throw new ImportRefused(`The repeat rules (RRULE) in ${file.name} take too long to work out.`);
     await setImmediate();
   }

@@ -5,7 +5,7 @@ import type { Instant, Zone } from '@campus/core/campus-time';
 import { type CampusProfile, campusProfile } from '@campus/core/features/config/contract';
 import * as z from 'zod/mini';
 import { checkSetup, SetupError } from './settings';
-import { isZoneName, zoneNamed } from './zones';
+import { isRegionZoneName, REGION_ZONE_HINT, zoneNamed } from './zones';
 
 function isLocale(locale: string): boolean {
   try {
@@ -20,7 +20,10 @@ const phoneApp = z.strictObject({
   id: z
     .string()
     .check(
-      z.regex(/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/, 'Use a reversed domain such as edu.example.campus'),
+      z.regex(
+        /^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/,
+        'Use a reversed domain of lowercase letters and digits, with no hyphen, such as edu.example.campus',
+      ),
     ),
   appleTeamId: z.optional(
     z.string().check(z.regex(/^[A-Z0-9]{10}$/, 'Use the ten characters that Apple gave your team')),
@@ -37,7 +40,7 @@ const phoneApp = z.strictObject({
 export const campusFile = z.strictObject({
   ...campusProfile.shape,
   locale: z.string().check(z.refine(isLocale, 'Use a language tag such as en-US')),
-  timeZone: z.string().check(z.refine(isZoneName, 'Use an IANA name such as America/New_York')),
+  timeZone: z.string().check(z.refine(isRegionZoneName, REGION_ZONE_HINT)),
   links: z._default(campusProfile.shape.links, {}),
   emergencyNumbers: z._default(campusProfile.shape.emergencyNumbers, []),
   phoneApp: z.optional(phoneApp),

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -67,6 +68,13 @@ test.for(['EST', 'BST', 'IST'])('--zone refuses the abbreviation %s', (abbreviat
   expect(() => zoneName(abbreviation)).toThrow('not an abbreviation');
 });
 
+test('campus.json refuses a zone abbreviation', async () => {
+  const options = { ...initOptions, zone: 'EST' };
+  await expect(createCampusDirectory(await createTemporaryDirectory(), options)).rejects.toThrow(
+    /timeZone.*abbreviation/,
+  );
+});
+
 test('doctor reports an invalid setting once', async ({ campus }) => {
   expect(await runDoctor(campus, { SECRET_KEY: 'changeme' })).toMatchObject({
     Settings: expect.stringMatching(/^failed.*SECRET_KEY: is too weak/s),
@@ -78,6 +86,13 @@ test('doctor reports an adapter whose token is rejected', async ({ campus }) => 
   const BILLING_URL = await serveOnLoopback((_request, response) => response.writeHead(401).end());
   const results = await runDoctor(campus, { BILLING_SOURCE: 'http', BILLING_URL, BILLING_TOKEN: 'wrong' });
   expect(results.Billing).toMatch(/^failed: BILLING_URL .* 401.*docs\/adapters.md/s);
+});
+
+test('the bundled command line loads our adapters', ({ campus }) => {
+  const env = { CAMPUS_DIR: campus.context.settings.CAMPUS_DIR, BILLING_SOURCE: 'http' };
+  const { stdout } = spawnSync(process.execPath, ['server/run-cli.js', 'doctor'], { env, encoding: 'utf8' });
+  // Only the loaded adapter reads BILLING_URL.
+  expect(stdout).toContain('BILLING_URL: is not set');
 });
 
 test('doctor reports a corrupt base map', async ({ campus }) => {

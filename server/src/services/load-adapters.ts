@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { AdapterHost } from '@campus/core/adapter';
@@ -22,7 +23,15 @@ function hostOf(environment: Environment, { campus, clock }: Site): AdapterHost 
   };
 }
 
-/** A plain word names one of our adapters. Anything else is a path, from the campus's folder. */
+/** A plain word names one of our adapters. Anything else is a path, relative to `campusDirectory`. */
+async function importAdapter(name: string, campusDirectory: string): Promise<unknown> {
+  // The command line runs from a temporary bundle, where a bare package name would not resolve.
+  const path = /^\w+$/.test(name)
+    ? createRequire(import.meta.url).resolve(`@campus/adapters/${name}`)
+    : resolve(campusDirectory, name);
+  return import(/* @vite-ignore */ pathToFileURL(path).href);
+}
+
 async function loadAdapter<Source>(
   environment: Environment,
   site: Site,
@@ -31,10 +40,7 @@ async function loadAdapter<Source>(
 ): Promise<Source | null> {
   const name = environment[setting];
   if (!name) return null;
-  const specifier = /^\w+$/.test(name)
-    ? `@campus/adapters/${name}`
-    : pathToFileURL(resolve(site.campus.folder, name)).href;
-  const exported = (await import(/* @vite-ignore */ specifier).catch((error: Error) => {
+  const exported = (await importAdapter(name, site.campus.folder).catch((error: Error) => {
     throw new SetupError(
       `${setting}: can't load "${name}". Our own adapters need "npm run build" first.\n${error.message}`,
     );

@@ -1,6 +1,6 @@
 import type { RouteSchedules } from '@campus/core/features/shuttles/departures';
 import { findNextTripStart } from '@campus/core/features/shuttles/next-buses';
-import { describeNextBus } from '@campus/core/features/shuttles/wording';
+import { formatNextBus } from '@campus/core/features/shuttles/wording';
 import { useCampus, useNow } from '../../data';
 
 /** When service on `schedules` resumes. Undefined if the timetable lists no later trip. */
@@ -8,5 +8,5 @@ export function useNextBusText(schedules: RouteSchedules): string | undefined {
   const { zone, format } = useCampus();
   const now = useNow();
   const next = findNextTripStart(schedules, now);
-  return next && describeNextBus(next, zone, format, now);
+  return next && formatNextBus(next, zone, format, now);
 }

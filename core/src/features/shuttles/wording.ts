@@ -22,6 +22,10 @@ export const describeDepartureTime = ({ departsAt, approximate }: Departure, for
 export const describeNextBus = (next: Departure, zone: Zone, format: CampusFormat, now: Instant): string =>
   `Next bus: ${format.day(dateAt(zone, next.departsAt), now)} at ${describeDepartureTime(next, format)}`;
 
+/** The short form, which fits one line of a row: "Next bus: Monday ~8:00 AM". */
+export const formatNextBus = (next: Departure, zone: Zone, format: CampusFormat, now: Instant): string =>
+  `Next bus: ${format.day(dateAt(zone, next.departsAt), now, 'weekday')} ${formatDepartureTime(next, format)}`;
+
 /** Such as "in 4 min". Undefined from an hour ahead, where the clock time reads better. */
 export function describeWait({ departsAt }: Departure, now: Instant): string | undefined {
   const minutes = Math.ceil((departsAt - now) / MINUTE);

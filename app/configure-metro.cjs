@@ -5,5 +5,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 module.exports = function configureMetro(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
   const repositoryRoot = join(__dirname, '..');
-  return { ...config, watchFolders: [repositoryRoot] };
+  // A debug build always requests lazy bundles, but a URL can't name a module outside the project directory.
+  const rewriteRequestUrl = (url) => config.server.rewriteRequestUrl(url).replace('lazy=true', 'lazy=false');
+  return { ...config, watchFolders: [repositoryRoot], server: { ...config.server, rewriteRequestUrl } };
 };

@@ -25,8 +25,7 @@ portForwarder?.on('error', () =>
 spawn('npx', ['expo', `run:${platform}`, ...expoOptions], {
   cwd: outputDirectory,
   stdio: 'inherit',
-  // Metro can't serve lazy bundles from outside the project directory.
-  env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_NO_METRO_LAZY: '1' },
+  env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
 }).on('exit', (code) => {
   portForwarder?.kill();
   process.exitCode = code ?? 1;

@@ -15,7 +15,8 @@ beforeEach(async () => {
 
 const fetchJson = async (path: string) => (await fetch(campus.url + path)).json();
 
-test('a return link that relaunches the app completes the sign-in', async () => {
+/** Returns the relaunched device, which has a runtime of its own. */
+async function relaunchFromReturnLink() {
   device.signIn.open.mockReturnValue(new Promise(() => {}));
   launchApp(device);
   await pressButton(/^Student/);
@@ -23,8 +24,22 @@ test('a return link that relaunches the app completes the sign-in', async () => 
   screen.unmount();
 
   device.signIn.takeLaunchReturn.mockResolvedValue(await completeSignOn(device.signIn.open.mock.lastCall[0]));
-  launchApp({ ...device });
+  const relaunchedDevice = { ...device };
+  launchApp(relaunchedDevice);
+  return relaunchedDevice;
+}
+
+test('a return link that relaunches the app completes the sign-in', async () => {
+  await relaunchFromReturnLink();
   expect(await screen.findByRole('button', { name: 'Courses' })).toBeVisible();
+});
+
+test("a recreated activity keeps its link, instead of returning to an earlier sign-in's screen", async () => {
+  const relaunchedDevice = await relaunchFromReturnLink();
+  await screen.findByRole('button', { name: 'Courses' });
+  screen.unmount();
+  launchApp(relaunchedDevice, { path: '/account' });
+  expect(await screen.findByText('Download my data')).toBeVisible();
 });
 
 test('a universal link opens its article', async () => {

@@ -2,13 +2,16 @@ import { render, screen } from '@testing-library/react-native';
 import Lock from 'lucide-react-native/icons/lock';
 import { Dimensions, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { TabScene } from '../../app/src/shell/tab-scene';
+import { ScreenInsets } from '../../app/src/shell/screen-insets';
 import { Badge, Card, EmptyState, Row, Sheet, Text } from '../../app/src/ui';
 import { computeLayout } from './support/yoga-layout';
 
 const LARGE_FONT_SCALE = 2;
 const LARGEST_FONT_SCALE = 3.571;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+// A sheet's toast animation would otherwise update state after its test.
+jest.useFakeTimers();
 
 function renderLayout(content, { width = 390, height = 844, fontScale = 1, insets = NO_INSETS } = {}) {
   Dimensions.set({ window: { width, height, scale: 3, fontScale } });
@@ -49,9 +52,9 @@ test("with large text, an empty card's button does not squeeze its message", asy
 
 test("on a tablet, a screen ends above the system's navigation bar", async () => {
   const getBox = await renderLayout(
-    <TabScene>
+    <ScreenInsets>
       <View testID="screen" style={{ flex: 1 }} />
-    </TabScene>,
+    </ScreenInsets>,
     { width: 1280, height: 800, insets: { ...NO_INSETS, bottom: 48 } },
   );
   expect(getBox(screen.getByTestId('screen')).height).toBe(800 - 48);

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, readdirSync, readFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { createRequire } from 'node:module';
+import { join, relative, resolve } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import appManifest from '../../app/package.json';
 
@@ -72,6 +73,12 @@ describe.each(['ios', 'android'])('%s', (platform) => {
     expect(ownSources).toContainEqual(expect.stringContaining('native-device'));
     expect(ownSources.filter((path: string) => /\/(dev|test|device\/web)\//.test(path))).toEqual([]);
   });
+});
+
+test('Metro serves a debug build one bundle with every screen', () => {
+  const { server } = createRequire(import.meta.url)(resolve(PROJECT_DIRECTORY, 'metro.config.js'));
+  const requestUrl = '/.expo/.virtual-metro-entry.bundle?platform=android&dev=true&lazy=true';
+  expect(server.rewriteRequestUrl(requestUrl)).toMatch(/^\/index\.bundle\?.*lazy=false/);
 });
 
 test("the generated projects carry the campus's id and link host", () => {

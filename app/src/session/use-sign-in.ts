@@ -42,11 +42,17 @@ export function useSignIn(): (persona?: Persona) => Promise<void> {
   return useCallback((persona) => signIn(runtime, router, persona), [runtime, router]);
 }
 
+// Android remounts the app on the same runtime when it recreates the activity, as after a text size change.
+const handledResults = new WeakSet<SignInResult>();
+
 /** A browser leaves the page to sign in, and a phone may close the app meanwhile. This takes up the result. */
 export function useLaunchSignIn(): void {
   const runtime = useRuntime();
   const router = useRouter();
   useEffect(() => {
-    if (runtime.launchSignIn) conclude(runtime, router, runtime.launchSignIn);
+    const result = runtime.launchSignIn;
+    if (!result || handledResults.has(result)) return;
+    handledResults.add(result);
+    conclude(runtime, router, result);
   }, [runtime, router]);
 }

@@ -8,6 +8,7 @@ import type { ScreenDefinition } from './feature';
 import { FocusKeeper } from './focus-keeper';
 import { Guarded } from './guarded';
 import { Loaded } from './loaded';
+import { ScreenInsets } from './screen-insets';
 import { tabStartingAt } from './tabs';
 import { useLazy } from './use-lazy';
 
@@ -44,15 +45,17 @@ export function ScreenHost({ definition, route, navigation }: ScreenHostProps): 
 
   return (
     <ScreenFrame value={frame}>
-      <FocusKeeper focused={focused}>
-        <CrashBoundary name={route.name} Frame={Screen}>
-          {visited && (
-            <Guarded guard={definition}>
-              <LazyScreen definition={definition} route={route} />
-            </Guarded>
-          )}
-        </CrashBoundary>
-      </FocusKeeper>
+      <ScreenInsets>
+        <FocusKeeper focused={focused}>
+          <CrashBoundary name={route.name} Frame={Screen}>
+            {visited && (
+              <Guarded guard={definition}>
+                <LazyScreen definition={definition} route={route} />
+              </Guarded>
+            )}
+          </CrashBoundary>
+        </FocusKeeper>
+      </ScreenInsets>
     </ScreenFrame>
   );
 }

@@ -26,6 +26,8 @@ function TabButton({
       {...(isWeb
         ? { role: 'link', href, 'aria-current': current && 'page' }
         : { role: 'tab', 'aria-selected': current })}
+      // iOS has no trait for this role, so VoiceOver would not call it a tab.
+      aria-valuetext={Platform.select({ ios: 'tab' })}
       aria-label={tab.screen}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={tab.screen}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { ChoiceProps } from './choice';
 import { Tappable } from './tappable';
 import { scaleWithText, Text } from './text';
@@ -19,6 +19,8 @@ export function Segments<T>({ label, options, value, onChange }: ChoiceProps<T>)
           <Tappable
             key={String(option.value)}
             role="tab"
+            // iOS has no trait for this role, so VoiceOver would not call it a tab.
+            aria-valuetext={Platform.select({ ios: 'tab' })}
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
             style={[

@@ -4,18 +4,18 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useIsWide } from '../ui';
 
 /** On a wide screen the tab bar is a rail, which consumes the left inset instead of the bottom one. */
-export function TabScene({ children }: { children: ReactNode }): ReactNode {
+export function ScreenInsets({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const hasRail = useIsWide();
-  const sceneInsets = useMemo(
+  const screenInsets = useMemo(
     () => (hasRail ? { ...insets, left: 0, bottom: 0 } : insets),
     [hasRail, insets],
   );
   return (
-    <View style={[styles.scene, hasRail && { paddingBottom: insets.bottom }]}>
-      <SafeAreaInsetsContext value={sceneInsets}>{children}</SafeAreaInsetsContext>
+    <View style={[styles.screen, hasRail && { paddingBottom: insets.bottom }]}>
+      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ scene: { flex: 1 } });
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -37,7 +37,7 @@ const dark: typeof light = {
 const TEXT_CONTRAST = 4.5;
 
 /** The colour, darkened or lightened just enough to be read on the background. */
-export function readableOn(color: string, background: string): string {
+function readableOn(color: string, background: string): string {
   const extreme = readableColor(background);
   for (let share = 0; share < 1; share += 0.02) {
     const candidate = toHex(mix(color, extreme, share));

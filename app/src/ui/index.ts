@@ -3,12 +3,13 @@ export { Avatar } from './avatar';
 export { Badge } from './badge';
 export { Banner } from './banner';
 export { type Action, Button } from './button';
+export { ButtonRow } from './button-row';
 export { Card, useInCard } from './card';
 export { CenteredPage } from './centered-page';
 export { Chip, ChipRow, Chips } from './chips';
 export type { Option } from './choice';
 export { ChoiceRows } from './choice-rows';
-export { type Colors, readableOn, tintOf, type Tone } from './colors';
+export { tintOf, type Tone } from './colors';
 export { Confirm, ConfirmBody } from './confirm';
 export { Divider } from './divider';
 export { EmptyState } from './empty-state';
@@ -30,14 +31,5 @@ export { LiveText, Status, useAnnounce } from './status';
 export { SwitchRow } from './switch-row';
 export { Tappable } from './tappable';
 export { Text } from './text';
-export {
-  COLUMN_WIDTH,
-  radius,
-  space,
-  ThemeProvider,
-  TOUCH_TARGET,
-  useColors,
-  useIsWide,
-  useTheme,
-} from './theme';
+export { radius, space, ThemeProvider, TOUCH_TARGET, useColors, useIsWide, useTheme } from './theme';
 export { toast, Toasts } from './toast';

@@ -15,8 +15,6 @@ interface ListScreenProps<T> extends ScreenOptions {
   renderItem: (item: T, index: number) => ReactNode;
   /** Neighbours with the same heading are drawn as one card under it. */
   headingOf?: (item: T) => string | undefined;
-  /** The items draw their own cards. */
-  plain?: boolean;
   header?: ReactNode;
   empty?: ReactNode;
   /** Scrolls with the list, after its last item. */
@@ -64,7 +62,6 @@ export function ListScreen<T>({
   keyOf,
   renderItem,
   headingOf,
-  plain,
   header,
   empty,
   after,
@@ -75,9 +72,9 @@ export function ListScreen<T>({
   const cells = useMemo(() => cellsOf(items ?? [], headingOf), [items, headingOf]);
 
   const renderCell = ({ item: cell, index }: { item: Cell<T>; index: number }): ReactNode => (
-    <Stack style={[screen.column, (plain || cell.last) && styles.spaced]}>
+    <Stack style={[screen.column, cell.last && styles.spaced]}>
       {cell.first && !!cell.heading && <Section title={cell.heading} />}
-      {plain ? renderItem(cell.item, index) : <CardSlice {...cell}>{renderItem(cell.item, index)}</CardSlice>}
+      <CardSlice {...cell}>{renderItem(cell.item, index)}</CardSlice>
     </Stack>
   );
 

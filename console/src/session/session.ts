@@ -1,29 +1,23 @@
 import { createSession, type SessionState } from '@campus/core/features/accounts/session';
 import type { SessionHost } from '@campus/core/features/accounts/session-host';
+import { createSessionCrypto } from '@campus/core/features/accounts/web-crypto';
 import { useSyncExternalStore } from 'react';
-import * as z from 'zod/mini';
 import { type BrowserStore, personalStore, sharedStore, tabStore } from './browser-store';
 
-const { uint8ArrayToBase64url } = z.core.util;
-
-function promising(store: BrowserStore): SessionHost['storage']['personal'] {
-  const soon = <T>(work: () => T): Promise<T> => Promise.resolve().then(work);
+function toAsyncStore(store: BrowserStore): SessionHost['storage']['personal'] {
+  const defer = <T>(work: () => T): Promise<T> => Promise.resolve().then(work);
   return {
-    get: (key) => soon(() => store.get(key)),
-    set: (key, value) => soon(() => store.set(key, value)),
-    remove: (key) => soon(() => store.remove(key)),
-    clear: () => soon(() => store.keys().forEach(store.remove)),
+    get: (key) => defer(() => store.get(key)),
+    set: (key, value) => defer(() => store.set(key, value)),
+    remove: (key) => defer(() => store.remove(key)),
+    clear: () => defer(() => store.keys().forEach(store.remove)),
   };
 }
 
 const host: SessionHost = {
   serverUrl: location.origin,
   now: () => Date.now(),
-  randomToken: () => uint8ArrayToBase64url(crypto.getRandomValues(new Uint8Array(32))),
-  sha256: async (text) =>
-    uint8ArrayToBase64url(
-      new Uint8Array(await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text))),
-    ),
+  ...createSessionCrypto(crypto),
   signIn: {
     returnUrl: `${location.origin}/console/`,
     refreshTokenIn: 'cookie',
@@ -36,9 +30,9 @@ const host: SessionHost = {
     },
   },
   storage: {
-    shared: promising(sharedStore),
-    personal: promising(personalStore),
-    secrets: promising(tabStore),
+    shared: toAsyncStore(sharedStore),
+    personal: toAsyncStore(personalStore),
+    secrets: toAsyncStore(tabStore),
   },
 };
 

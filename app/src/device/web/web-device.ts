@@ -1,3 +1,4 @@
+import { createSessionCrypto } from '@campus/core/features/accounts/web-crypto';
 import { version } from '../../../package.json';
 import type { Device } from '../device';
 import { connectivity } from './connectivity';
@@ -7,12 +8,6 @@ import { notifications } from './notifications';
 import { signIn } from './sign-in';
 import { storage } from './storage';
 
-const base64url = (bytes: Uint8Array): string =>
-  btoa(String.fromCharCode(...bytes))
-    .replaceAll('+', '-')
-    .replaceAll('/', '_')
-    .replaceAll('=', '');
-
 export const webDevice: Device = {
   platform: 'web',
   appStore: isApple ? 'apple' : 'google',
@@ -21,9 +16,7 @@ export const webDevice: Device = {
   buildId: import.meta.url,
   serverUrl: location.origin,
   now: () => Date.now(),
-  randomToken: () => base64url(crypto.getRandomValues(new Uint8Array(32))),
-  sha256: async (text) =>
-    base64url(new Uint8Array(await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text)))),
+  ...createSessionCrypto(crypto),
   storage,
   signIn,
   location: deviceLocation,

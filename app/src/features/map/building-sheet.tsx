@@ -4,8 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useGo, ZoneNote } from '../../shell';
-import { Button, Inline, Picture, SheetPanel, Stack, Text, useAnnounce } from '../../ui';
-import { ButtonRow } from '../../ui/button-row';
+import { Button, ButtonRow, Inline, Picture, SheetPanel, Stack, Text, useAnnounce } from '../../ui';
 import { OpenStatus } from '../buildings/open-status';
 
 export function BuildingSheet({ building, onClose }: { building: Building; onClose: () => void }): ReactNode {

@@ -1,6 +1,6 @@
 import { DAY } from '@campus/core/campus-time';
 import { screen, userEvent } from '@testing-library/react-native';
-import { emitDeviceEvent, launchAsGuest, pressButton } from './support/phone-app';
+import { emitDeviceEvent, launchAsGuest, launchAsStudent, openTab, pressButton } from './support/phone-app';
 import { startRemoteCampus } from './support/remote-campus';
 import { createTestDevice } from './support/test-device';
 
@@ -37,4 +37,18 @@ test('search marks a cancelled game', async () => {
   await pressButton('Search');
   await userEvent.paste(await screen.findByLabelText('Search campus'), 'volley');
   expect(await screen.findByText(/Volleyball vs Harlow/)).toHaveTextContent(/^Cancelled/);
+});
+
+test("sign-out erases the user's starred stops", async () => {
+  await campus.runScenario('shuttles', 'seedTimetable');
+  await launchAsStudent(device);
+  await pressButton(/^Blue Line/);
+  await pressButton('Add Student Union to My stops');
+  await openTab('More');
+  await pressButton('Sign out');
+
+  await pressButton(/Blue Line/);
+  expect(await screen.findByRole('button', { name: /Student Union .* My stops$/ })).toHaveAccessibleName(
+    /^Add/,
+  );
 });

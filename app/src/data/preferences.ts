@@ -46,28 +46,35 @@ export async function loadPreferences(storage: DeviceStorage): Promise<Preferenc
     entriesUnder(storage.personal, PREFIX),
   ]);
   // Stored text stays as it is until a caller brings the schema to read it by.
-  const held: Record<'shared' | 'personal', Map<string, string | { value: unknown }>> = {
+  const entries: Record<'shared' | 'personal', Map<string, string | { value: unknown }>> = {
     shared: new Map(shared),
     personal: new Map(personal),
   };
   const changes = observable<void>(undefined);
+  // A tab with a stale value would overwrite the other tab's change at its next write.
+  storage.otherTabs?.subscribe(({ scope, key, text }) => {
+    entries[scope].set(key, text);
+    changes.set();
+  });
 
   return {
     subscribe: changes.subscribe,
     get<T>(preference: Preference<T>) {
-      const entry = held[preference.scope].get(preference.key);
+      const entry = entries[preference.scope].get(preference.key);
       if (typeof entry === 'object') return entry.value as T;
       const value = parse(preference, entry);
-      held[preference.scope].set(preference.key, { value });
+      entries[preference.scope].set(preference.key, { value });
       return value;
     },
     set({ key, scope }, value) {
-      held[scope].set(key, { value });
+      entries[scope].set(key, { value });
       changes.set();
-      return storage[scope].set(key, JSON.stringify(value) ?? '').catch(console.warn);
+      const text = JSON.stringify(value) ?? '';
+      storage.otherTabs?.send({ scope, key, text });
+      return storage[scope].set(key, text).catch(console.warn);
     },
     forgetPersonal() {
-      held.personal.clear();
+      entries.personal.clear();
       changes.set();
     },
   };

@@ -11,6 +11,12 @@ export interface ListableStore extends Store {
   clear: () => Promise<void>;
 }
 
+export interface StoreChange {
+  scope: 'shared' | 'personal';
+  key: string;
+  text: string;
+}
+
 export interface DeviceStorage {
   /** Public content and the device's own preferences. */
   shared: ListableStore;
@@ -18,6 +24,11 @@ export interface DeviceStorage {
   personal: ListableStore;
   /** Small secrets. On phones this is the secure store; in a browser it lasts as long as the tab. */
   secrets: Store;
+  /** Only in a browser, where several tabs share the stores. */
+  otherTabs?: {
+    send: (change: StoreChange) => void;
+    subscribe: (listener: (change: StoreChange) => void) => void;
+  };
 }
 
 export type LocationResult =

@@ -1,5 +1,5 @@
 import { clear, createStore, del, get, keys, set } from 'idb-keyval';
-import type { DeviceStorage, ListableStore, Store } from '../device';
+import type { DeviceStorage, ListableStore, Store, StoreChange } from '../device';
 
 /** A browser that forbids storage throws at once, and a `Store` must reject instead. */
 const attempt = <T>(work: () => T | Promise<T>): Promise<T> => Promise.resolve().then(work);
@@ -22,8 +22,15 @@ const secrets: Store = {
   remove: (key) => attempt(() => sessionStorage.removeItem(`app.${key}`)),
 };
 
+const channel = new BroadcastChannel('app-storage');
+
 export const storage: DeviceStorage = {
   shared: database('app-shared'),
   personal: database('app-personal'),
   secrets,
+  otherTabs: {
+    send: (change) => channel.postMessage(change),
+    subscribe: (listener) =>
+      channel.addEventListener('message', ({ data }: MessageEvent<StoreChange>) => listener(data)),
+  },
 };

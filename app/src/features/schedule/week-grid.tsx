@@ -1,4 +1,4 @@
-import { dateAt } from '@campus/core/campus-time';
+import { dateAt, getDayOfMonth } from '@campus/core/campus-time';
 import type { ClassDay, ClassSession } from '@campus/core/features/schedule/class-days';
 import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
@@ -27,7 +27,7 @@ function DayHeading({ day, lineHeight, onCaptionLayout }: DayHeadingProps): Reac
       </Text>
       <View style={[styles.dayNumber, { minWidth: lineHeight * 1.5 }, isToday && { backgroundColor: brand }]}>
         <Text kind="detail" tone={isToday ? 'onBrand' : 'text'} bold centered>
-          {Number(day.date.slice(8))}
+          {getDayOfMonth(day.date)}
         </Text>
       </View>
     </View>

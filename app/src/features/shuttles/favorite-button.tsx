@@ -1,12 +1,11 @@
 import type { ShuttleStop } from '@campus/core/features/shuttles/contract';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
-import { usePreference } from '../../data';
 import { IconButton, toast } from '../../ui';
-import { favoriteStopIds } from './favorite-stops';
+import { useFavoriteStopIds } from './favorite-stops';
 
 export function FavoriteButton({ stop }: { stop: ShuttleStop }): ReactNode {
-  const [stopIds, setStopIds] = usePreference(favoriteStopIds);
+  const [stopIds, setStopIds] = useFavoriteStopIds();
   const isFavorite = stopIds.includes(stop.id);
 
   function toggleFavorite(): void {

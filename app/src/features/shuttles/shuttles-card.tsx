@@ -4,11 +4,11 @@ import { NO_MORE_DEPARTURES } from '@campus/core/features/shuttles/wording';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import type { ReactNode } from 'react';
-import { useCampus, useNow, usePreference } from '../../data';
+import { useCampus, useNow } from '../../data';
 import { Loaded, useGo } from '../../shell';
 import { Card, Row } from '../../ui';
 import { FavoriteStopRow } from './favorite-stop-row';
-import { favoriteStopIds } from './favorite-stops';
+import { useFavoriteStopIds } from './favorite-stops';
 import { RouteRow } from './route-row';
 import { useNextBusText } from './use-next-bus-text';
 import { useTimetable } from './use-timetable';
@@ -23,7 +23,7 @@ function EndedServiceRow({ timetable }: { timetable: Timetable }): ReactNode {
 function NextBuses({ timetable }: { timetable: Timetable }): ReactNode {
   const { zone } = useCampus();
   const now = useNow();
-  const [stopIds] = usePreference(favoriteStopIds);
+  const [stopIds] = useFavoriteStopIds();
   const favorites = listFavoriteStops(timetable, stopIds, zone, now).slice(0, MAX_ROWS);
   const otherDepartures = listNextDepartures(timetable, zone, now)
     .filter(({ stopId }) => !stopIds.includes(stopId))

@@ -3,11 +3,11 @@ import { listFavoriteStops, listRouteStatuses } from '@campus/core/features/shut
 import BusFront from 'lucide-react-native/icons/bus-front';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useMemo } from 'react';
-import { useCampus, useNow, usePreference } from '../../data';
+import { useCampus, useNow } from '../../data';
 import { Card, EmptyState, ListScreen, Section } from '../../ui';
 import { RemindersSection } from '../reminders/reminders-section';
 import { FavoriteStopRow } from './favorite-stop-row';
-import { favoriteStopIds } from './favorite-stops';
+import { useFavoriteStopIds } from './favorite-stops';
 import { RouteRow } from './route-row';
 import { TimetableStatus } from './timetable-status';
 import { TransitAppButton } from './transit-app-button';
@@ -16,7 +16,7 @@ import { useTimetable } from './use-timetable';
 const getHeading = (): string => 'Routes';
 
 function FavoriteStops({ timetable }: { timetable: Timetable }): ReactNode {
-  const [stopIds] = usePreference(favoriteStopIds);
+  const [stopIds] = useFavoriteStopIds();
   const favorites = listFavoriteStops(timetable, stopIds, useCampus().zone, useNow());
   return (
     <Section title="My stops">

@@ -1,6 +1,15 @@
 import { DAY } from '@campus/core/campus-time';
 import { screen, userEvent } from '@testing-library/react-native';
-import { emitDeviceEvent, launchAsGuest, launchAsStudent, openTab, pressButton } from './support/phone-app';
+import { sampleAccounts } from '../../dev/sample-campus/accounts';
+import { visitSignOn } from '../support/sign-on-visit';
+import {
+  emitDeviceEvent,
+  launchApp,
+  launchAsGuest,
+  launchAsStudent,
+  openTab,
+  pressButton,
+} from './support/phone-app';
 import { startRemoteCampus } from './support/remote-campus';
 import { createTestDevice } from './support/test-device';
 
@@ -51,4 +60,15 @@ test("sign-out erases the user's starred stops", async () => {
   expect(await screen.findByRole('button', { name: /Student Union .* My stops$/ })).toHaveAccessibleName(
     /^Add/,
   );
+});
+
+test('More offers no Billing to a lecturer without a billing account', async () => {
+  device.signIn.open.mockImplementation((url) =>
+    visitSignOn(url, { account: sampleAccounts.lecturer.subject }),
+  );
+  launchApp(device);
+  await pressButton(/^Faculty/);
+  await openTab('More');
+  await screen.findByRole('button', { name: 'Calendar subscription' });
+  expect(screen.queryByText('Billing')).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { personaInForce } from '@campus/core/features/welcome/persona';
+import { getPersonaAfterSignIn, personaInForce } from '@campus/core/features/welcome/persona';
 import { allFlagsOff } from '@campus/core/flags';
 import { expect, test } from 'vitest';
 
@@ -21,4 +21,12 @@ test('the student persona needs no account on a campus without sign-in', () => {
 
 test('a student employee who picked no persona is a student', () => {
   expect(personaInForce(null, ['staff', 'student'], config)).toBe('student');
+});
+
+test('a student employee who signs in again keeps the staff persona', () => {
+  expect(getPersonaAfterSignIn('staff', ['student', 'staff'])).toBe('staff');
+});
+
+test("a guest who signs in gets the persona of the account's role", () => {
+  expect(getPersonaAfterSignIn('guest', ['staff'])).toBe('staff');
 });

@@ -1,6 +1,6 @@
 import { type Persona, personas } from '@campus/core/access';
 import type { SignInResult } from '@campus/core/features/accounts/session';
-import { personaOfRoles } from '@campus/core/features/welcome/persona';
+import { getPersonaAfterSignIn } from '@campus/core/features/welcome/persona';
 import { useCallback, useEffect } from 'react';
 import { type Runtime, useRuntime } from '../data';
 import { type Router, useRouter } from '../shell/router';
@@ -25,8 +25,13 @@ function conclude(runtime: Runtime, router: Router, { outcome, note = '/' }: Sig
   const persona = personas.find((name) => name === picked);
   const entersApp = outcome === 'signed-in' || (outcome === 'unreachable' && !!persona);
 
-  if (entersApp)
-    void preferences.set(pickedPersona, persona ?? personaOfRoles(session.state().profile?.roles ?? []));
+  if (entersApp) {
+    const roles = session.state().profile?.roles ?? [];
+    void preferences.set(
+      pickedPersona,
+      persona ?? getPersonaAfterSignIn(preferences.get(pickedPersona), roles),
+    );
+  }
   if (outcome === 'signed-in')
     void runtime.client.refetchQueries({ type: 'active', predicate: ({ state }) => !!state.error });
   router.openPath(entersApp && persona ? '/' : startedOn);

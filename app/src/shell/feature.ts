@@ -39,6 +39,8 @@ export interface MenuItem {
   screen: ScreenName;
   icon: IconShape;
   group: 'mine' | 'campus' | 'settings' | 'help';
+  /** A hook for a row that depends on data, besides the guard. */
+  useIsOffered?: () => boolean;
 }
 
 export type SearchHit = { id: string; title: string; detail?: string | null } & (

@@ -2,17 +2,16 @@ import { getBilling } from '@campus/core/features/billing/contract';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { usePersonal } from '../../data';
-import { useSession } from '../../session';
 import { Loaded, useGo } from '../../shell';
 import { Card, Divider, EmptyState, Stack } from '../../ui';
 import { BalanceSummary } from './balance-summary';
+import { useIsBillingOffered } from './use-is-billing-offered';
 
 export function BillingCard(): ReactNode {
   const query = usePersonal(getBilling, {});
-  const isStudent = useSession().profile?.roles.includes('student');
+  const isOffered = useIsBillingOffered();
   const go = useGo();
-  // Most staff have no account, so their card appears only once the billing system returns one.
-  if (!isStudent && !query.data?.account) return null;
+  if (!isOffered) return null;
   return (
     <Card title="Billing" icon={Wallet} onPress={() => go('Billing')}>
       <Loaded query={query}>

@@ -3,6 +3,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { Guard } from '../../data';
 import type { AppFeature } from '../../shell/feature';
 import { BillingCard } from './billing-card';
+import { useIsBillingOffered } from './use-is-billing-offered';
 
 declare module '../../shell/feature' {
   interface Screens {
@@ -22,6 +23,6 @@ export const billing: AppFeature = {
     },
   },
   cards: [{ ...guard, id: 'billing', title: 'Billing', Card: BillingCard }],
-  menu: [{ screen: 'Billing', icon: Wallet, group: 'mine' }],
+  menu: [{ screen: 'Billing', icon: Wallet, group: 'mine', useIsOffered: useIsBillingOffered }],
   offline: [{ ...getBilling, ...guard }],
 };

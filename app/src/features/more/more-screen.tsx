@@ -4,7 +4,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useCampus, useRuntime, useVerdict } from '../../data';
 import { useSession } from '../../session';
-import { useFeatures, useRouter } from '../../shell';
+import { useFeatures, useGo, useRouter } from '../../shell';
+import type { MenuItem } from '../../shell/feature';
 import { Button, Card, Row, Screen, Section, Text, toast } from '../../ui';
 import { ProfileCard } from './profile-card';
 
@@ -30,10 +31,20 @@ function HelpLinks(): ReactNode {
   );
 }
 
+function MenuRow({
+  screen,
+  title,
+  icon,
+  useIsOffered = () => true,
+}: MenuItem & { title: string }): ReactNode {
+  const go = useGo();
+  return useIsOffered() && <Row title={title} icon={icon} onPress={() => go(screen)} />;
+}
+
 export function MoreScreen(): ReactNode {
   const { session, device } = useRuntime();
   const { profile } = useSession();
-  const { screens, go } = useRouter();
+  const { screens } = useRouter();
   const verdict = useVerdict();
   const menu = useFeatures()
     .flatMap((feature) => feature.menu ?? [])
@@ -56,8 +67,8 @@ export function MoreScreen(): ReactNode {
           items.length > 0 && (
             <Section key={group} title={heading}>
               <Card>
-                {items.map(({ screen, title, icon }) => (
-                  <Row key={screen} title={title} icon={icon} onPress={() => go(screen)} />
+                {items.map((item) => (
+                  <MenuRow key={item.screen} {...item} />
                 ))}
                 {group === 'help' && <HelpLinks />}
               </Card>

@@ -1,8 +1,13 @@
 import { type Persona, type Role, roles } from '../../access';
 import type { Config } from '../config/contract';
 
-export const personaOfRoles = (held: readonly Role[]): Persona =>
+const personaOfRoles = (held: readonly Role[]): Persona =>
   roles.find((role) => held.includes(role)) ?? 'guest';
+
+/** For a sign-in that didn't start at the picker. An earlier pick stays if it is one of `accountRoles`. */
+export function getPersonaAfterSignIn(picked: Persona | null, accountRoles: readonly Role[]): Persona {
+  return accountRoles.find((role) => role === picked) ?? personaOfRoles(accountRoles);
+}
 
 export const leadsToSignIn = (persona: Persona): boolean => persona === 'student' || persona === 'staff';
 

@@ -9,6 +9,7 @@ import {
   timeAt,
   type Zone,
 } from './campus-time';
+import { memoize } from './memoize';
 
 const styles = {
   time: { hour: 'numeric', minute: '2-digit' },
@@ -40,20 +41,23 @@ export interface CampusFormat {
 
 const nearbyDays: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+function createFormatter(locale: string, style: Style): (wallClock: number) => string {
+  const dateFormat = new Intl.DateTimeFormat(locale, { ...styles[style], timeZone: 'UTC' });
+  return memoize((wallClock) => dateFormat.format(wallClock));
+}
+
 export function campusFormat(zone: Zone, locale: string, currency: string): CampusFormat {
-  // Making a formatter is slow on phones, so each is made once and only when needed.
-  const dateFormats: Partial<Record<Style, Intl.DateTimeFormat>> = {};
+  // On phones each `Intl` call crosses into native code, so formatters are lazy and their results are cached.
+  const formatters: Partial<Record<Style, (wallClock: number) => string>> = {};
   let moneyFormat: Intl.NumberFormat | undefined;
 
-  const write = (style: Style, wallClock: number): string =>
-    (dateFormats[style] ??= new Intl.DateTimeFormat(locale, { ...styles[style], timeZone: 'UTC' })).format(
-      wallClock,
-    );
+  const formatWallClock = (style: Style, wallClock: number): string =>
+    (formatters[style] ??= createFormatter(locale, style))(wallClock);
 
   const format: CampusFormat = {
-    clockTime: (time, style = 'time') => write(style, minutesOf(time) * MINUTE),
+    clockTime: (time, style = 'time') => formatWallClock(style, minutesOf(time) * MINUTE),
     time: (instant) => format.clockTime(timeAt(zone, instant)),
-    date: (date, style = 'short') => write(style, Date.parse(date)),
+    date: (date, style = 'short') => formatWallClock(style, Date.parse(date)),
     day: (date, now, style) => nearbyDays[daysBetween(dateAt(zone, now), date)] ?? format.date(date, style),
     money: (cents) =>
       (moneyFormat ??= new Intl.NumberFormat(locale, {

@@ -1,3 +1,5 @@
+import { memoize } from './memoize';
+
 /** A calendar date, `YYYY-MM-DD`. */
 export type IsoDate = string;
 /** A time on the campus's clocks, `HH:MM`. */
@@ -27,7 +29,10 @@ export interface Zone {
 }
 
 export function periodAt(zone: Zone, instant: Instant): ZonePeriod {
-  const period = zone.periods.findLast(({ from }) => from <= instant) ?? zone.periods[0];
+  // Lists call this several times a row, and Hermes doesn't inline the callback of `findLast`.
+  let index = 0;
+  while (index + 1 < zone.periods.length && (zone.periods[index + 1] as ZonePeriod).from <= instant) index++;
+  const period = zone.periods[index];
   if (!period) throw new Error(`The time zone ${zone.name} has no offsets.`);
   return period;
 }
@@ -35,8 +40,10 @@ export function periodAt(zone: Zone, instant: Instant): ZonePeriod {
 const offsetAt = (zone: Zone, instant: Instant): number => periodAt(zone, instant).offsetMinutes * MINUTE;
 const wallClock = (zone: Zone, instant: Instant): string =>
   new Date(instant + offsetAt(zone, instant)).toISOString();
+const formatEpochDay = memoize((epochDay) => new Date(epochDay * DAY).toISOString().slice(0, 10));
 
-export const dateAt = (zone: Zone, instant: Instant): IsoDate => wallClock(zone, instant).slice(0, 10);
+export const dateAt = (zone: Zone, instant: Instant): IsoDate =>
+  formatEpochDay(Math.floor((instant + offsetAt(zone, instant)) / DAY));
 export const timeAt = (zone: Zone, instant: Instant): ClockTime => wallClock(zone, instant).slice(11, 16);
 
 /** A time that occurs twice is the earlier one, and a time that the clocks skip moves forward. */

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tintOf, type Tone } from './colors';
 import type { TextProps } from './text';
@@ -14,15 +14,20 @@ interface IconProps {
   filled?: boolean;
 }
 
-/** Decoration: the text or label beside it carries the meaning. */
-export function Icon({ icon: Shape, tone = 'muted', size = 20, filled }: IconProps): ReactNode {
+/** Decoration: the text or label beside it carries the meaning. Memoized, because SVG is slow to render. */
+export const Icon = memo(function Icon({
+  icon: Shape,
+  tone = 'muted',
+  size = 20,
+  filled,
+}: IconProps): ReactNode {
   const color = useColors()[tone];
   return (
     <View aria-hidden>
       <Shape color={color} size={size} fill={filled ? color : 'none'} />
     </View>
   );
-}
+});
 
 export function IconDisc({ icon, tone = 'brand', size = 36 }: IconProps & { tone?: Tone }): ReactNode {
   const backgroundColor = tintOf(useColors(), tone);

@@ -1,8 +1,10 @@
+import type { Building } from '@campus/core/features/buildings/contract';
 import type { BuildingFilter } from '@campus/core/features/buildings/filter-buildings';
+import type { BuildingMatch } from '@campus/core/features/buildings/search-buildings';
 import { formatMatchCount } from '@campus/core/plural';
 import Landmark from 'lucide-react-native/icons/landmark';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { useZoneNote } from '../../data';
 import { Loaded, useGo } from '../../shell';
 import { ChipRow, EmptyState, ListScreen, SearchField, Status } from '../../ui';
@@ -24,6 +26,11 @@ export function BuildingList({
   const [input, setInput] = useState(initialQuery);
   const [filter, setFilter] = useState<BuildingFilter>({});
   const matches = useBuildingSearch(useDeferredValue(input), filter);
+  const openBuilding = useCallback(({ id }: Building) => go('Building', { id }), [go]);
+  const renderMatch = useCallback(
+    (match: BuildingMatch) => <BuildingRow {...match} onSelect={openBuilding} />,
+    [openBuilding],
+  );
 
   function clearSearch(): void {
     setInput('');
@@ -48,9 +55,7 @@ export function BuildingList({
       refreshable
       items={matches}
       keyOf={({ building }) => building.id}
-      renderItem={(match) => (
-        <BuildingRow match={match} onPress={() => go('Building', { id: match.building.id })} />
-      )}
+      renderItem={renderMatch}
       header={
         <>
           {banner}

@@ -30,7 +30,7 @@ export function BuildingResults({ query, onSelect }: BuildingResultsProps): Reac
   return (
     <Card>
       {matches.slice(0, MAX_RESULTS).map((match) => (
-        <BuildingRow key={match.building.id} match={match} onPress={() => onSelect(match.building)} />
+        <BuildingRow key={match.building.id} {...match} onSelect={onSelect} />
       ))}
       {matches.length === 0 && (
         <EmptyState icon={SearchX} message="Try a name, code, nickname or department" />

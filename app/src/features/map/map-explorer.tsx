@@ -1,7 +1,7 @@
 import type { Building } from '@campus/core/features/buildings/contract';
 import type { BuildingFilter } from '@campus/core/features/buildings/filter-buildings';
 import type { Position } from '@campus/core/geo';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { type Screens, useSetParams } from '../../shell';
 import { space, toast } from '../../ui';
@@ -45,12 +45,18 @@ export function MapExplorer({ onFail, ...params }: Screens['Map'] & { onFail: ()
   const selectionFocus = useMemo(() => (selected ? [selected] : shuttle.focus), [selected, shuttle.focus]);
   const [focus, setFocus] = useMapFocus(selectionFocus);
 
-  function setSelection(selection: Screens['Map']): void {
-    Keyboard.dismiss();
-    setQuery('');
-    setParams({ ...NO_SELECTION, ...selection });
-  }
-  const selectBuilding = ({ id }: Building): void => setSelection({ building: id });
+  // The map's props keep their identity while `query` changes, so that typing doesn't render the map.
+  const setSelection = useCallback(
+    (selection: Screens['Map']) => {
+      Keyboard.dismiss();
+      setQuery('');
+      setParams({ ...NO_SELECTION, ...selection });
+    },
+    [setQuery, setParams],
+  );
+  const selectBuilding = useCallback(({ id }: Building) => setSelection({ building: id }), [setSelection]);
+  const deselectPin = useCallback(() => setSelection({ route: params.route }), [setSelection, params.route]);
+  const locationPins = useMemo(() => (myPosition ? [createLocationPin(myPosition)] : []), [myPosition]);
   const clearSelection = (): void => setSelection({});
 
   function changeFilter(next: BuildingFilter): void {
@@ -99,10 +105,10 @@ export function MapExplorer({ onFail, ...params }: Screens['Map'] & { onFail: ()
       buildings={shuttle.route ? NO_BUILDINGS : buildings}
       selected={selected}
       lines={shuttle.lines}
-      pins={myPosition ? [...shuttle.pins, createLocationPin(myPosition)] : shuttle.pins}
+      pins={shuttle.route ? [...shuttle.pins, ...locationPins] : locationPins}
       focus={focus}
       onSelectBuilding={selectBuilding}
-      onPress={() => setSelection({ route: params.route })}
+      onPress={deselectPin}
       onFail={onFail}
     />
   );

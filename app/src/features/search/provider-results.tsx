@@ -1,7 +1,7 @@
 import { memo, type ReactNode, useLayoutEffect, useState } from 'react';
 import { useDevice } from '../../data';
 import { useLazy, useOpenPath } from '../../shell';
-import type { SearchProvider, UseSearch } from '../../shell/feature';
+import type { SearchHit, SearchProvider, UseSearch } from '../../shell/feature';
 import { Button, Card, Divider, Row } from '../../ui';
 
 export const MIN_QUERY_LENGTH = 2;
@@ -17,6 +17,20 @@ interface ResultsProps {
   onCount: OnCount;
 }
 
+const HitRow = memo(function HitRow(hit: SearchHit): ReactNode {
+  const openPath = useOpenPath();
+  const { links } = useDevice();
+  return (
+    <Row
+      title={hit.title}
+      detail={hit.detail}
+      lines={2}
+      external={'url' in hit}
+      onPress={() => ('url' in hit ? links.openPage(hit.url) : openPath(hit.path))}
+    />
+  );
+});
+
 function Hits({
   provider: { title, icon },
   query,
@@ -24,8 +38,6 @@ function Hits({
   useSearch,
 }: ResultsProps & { useSearch: UseSearch }): ReactNode {
   const hits = useSearch(query)?.slice(0, MAX_HITS);
-  const openPath = useOpenPath();
-  const { links } = useDevice();
   const [expandedFor, setExpandedFor] = useState<string>();
   const count = hits?.length;
   useLayoutEffect(() => onCount(title, count), [onCount, title, count]);
@@ -36,14 +48,7 @@ function Hits({
   return (
     <Card title={title} icon={icon}>
       {shown.map((hit) => (
-        <Row
-          key={hit.id}
-          title={hit.title}
-          detail={hit.detail}
-          lines={2}
-          external={'url' in hit}
-          onPress={() => ('url' in hit ? links.openPage(hit.url) : openPath(hit.path))}
-        />
+        <HitRow key={hit.id} {...hit} />
       ))}
       {shown.length < hits.length && (
         <>

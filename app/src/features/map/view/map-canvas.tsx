@@ -7,7 +7,7 @@ import { baseMapShapes, baseMapSource } from '@campus/core/features/map/map-styl
 import { createOverlaySource, type OverlayLine } from '@campus/core/features/map/overlay-style';
 import { listStreetAnchors } from '@campus/core/features/map/street-labels';
 import type { Position } from '@campus/core/geo';
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { useMapView } from '../../../shell';
 import { useTheme } from '../../../ui';
 import { createMarkers } from './create-markers';
@@ -33,7 +33,10 @@ export interface MapContent {
   onFail: () => void;
 }
 
-export function MapCanvas(props: MapContent & { map: BaseMap; viewport: Viewport }): ReactNode {
+/** Memoized, because a render lays out every label and renders every pin. */
+export const MapCanvas = memo(function MapCanvas(
+  props: MapContent & { map: BaseMap; viewport: Viewport },
+): ReactNode {
   const { map, viewport, buildings, selected, lines, pins, focus, onSelectBuilding, onPress, onFail } = props;
   const { View: MapView } = useMapView();
   const { dark, colors, reducedMotion } = useTheme();
@@ -69,4 +72,4 @@ export function MapCanvas(props: MapContent & { map: BaseMap; viewport: Viewport
       onFail={onFail}
     />
   );
-}
+});

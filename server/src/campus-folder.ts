@@ -4,7 +4,8 @@ import { campusFormat, type CampusFormat } from '@campus/core/campus-format';
 import type { Instant, Zone } from '@campus/core/campus-time';
 import { type CampusProfile, campusProfile } from '@campus/core/features/config/contract';
 import * as z from 'zod/mini';
-import { checkSetup, SetupError } from './settings';
+import { systemClock } from './services/clock';
+import { checkSetup, type Environment, readEnvironment, SetupError, storageSettings } from './settings';
 import { isRegionZoneName, REGION_ZONE_HINT, zoneNamed } from './zones';
 
 function isLocale(locale: string): boolean {
@@ -70,4 +71,10 @@ export async function readCampus(folder: string, now: Instant): Promise<Campus> 
   const { timeZone, phoneApp, ...profile } = checkSetup(path, campusFile, await readJson(path));
   const zone = zoneNamed(timeZone, now, profile.locale);
   return { folder, profile, phoneApp, zone, format: campusFormat(zone, profile.locale, profile.currency) };
+}
+
+/** Reads the campus that CAMPUS_DIR names, for a command that needs no other setting. */
+export function loadCampus(environment: Environment): Promise<Campus> {
+  const { CAMPUS_DIR } = readEnvironment(z.pick(storageSettings, { CAMPUS_DIR: true }), environment);
+  return readCampus(CAMPUS_DIR, systemClock.now());
 }

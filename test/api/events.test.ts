@@ -143,3 +143,19 @@ test('an invalid entry that shares its UID does not delete its event', async ({ 
   await importDates('20270310T190000', '20270311T190000', 'Friday');
   expect((await campus.guest(listEvents, {})).items).toHaveLength(3);
 });
+
+test('another calendar does not republish an event that one marks private', async ({ campus }) => {
+  const importOtherCalendar = () =>
+    campus.import('events', 'other.ics', buildCalendar(buildEvent('Interview')));
+  await importOtherCalendar();
+  await importEvents(campus, buildEvent('Interview', { CLASS: 'PRIVATE' }), buildEvent('Lecture'));
+  await importOtherCalendar();
+  expect(getTitles(await campus.guest(listEvents, {}))).toEqual(['Lecture']);
+});
+
+test('a withdrawn event returns once it is no longer marked private', async ({ campus }) => {
+  await campus.import('events', 'other.ics', buildCalendar(buildEvent('Interview')));
+  await importEvents(campus, buildEvent('Interview', { CLASS: 'PRIVATE' }), buildEvent('Lecture'));
+  await importEvents(campus, buildEvent('Interview'), buildEvent('Lecture'));
+  expect(getTitles(await campus.guest(listEvents, {}))).toContain('Interview');
+});

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { listImportKinds } from '../feature';
 import { features } from '../features';
 import { ImportRefused } from '../imports/reading';
 import { SetupError } from '../settings';
@@ -7,11 +8,7 @@ import { storeOpener } from './open-store';
 
 const program = new Command('npm run campus --').description("Looks after a campus's data and set-up.");
 const withStore = storeOpener(features);
-addImportCommands(
-  program,
-  withStore,
-  features.flatMap((feature) => feature.importKinds ?? []),
-);
+addImportCommands(program, withStore, listImportKinds(features));
 for (const feature of features) feature.commands?.(program, withStore);
 
 // A reader such as `head` may close the pipe early, which is not a failure.

@@ -1,8 +1,6 @@
 import type { ContentType } from '@campus/core/content/content-type';
-import type { RawBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import type { Editor } from '../http/gate';
 import type { ContentName } from './content-table';
 
 /** A content type as a feature hands it to the console's endpoints. */
@@ -12,8 +10,6 @@ export interface StoredContent {
   afterChange?: (context: Context, transaction: Db) => Promise<void>;
   /** The key that an import would give the record, so that one made by hand is not doubled by a later file. */
   keyOf?(fields: object): string;
-  /** The rows that an editor may see and change, where each record belongs to an area of its own. */
-  reach?: (editor: Editor) => RawBuilder<unknown>;
   /** Migrations make its records. Editors change them, but neither add nor delete any. */
   fixed?: boolean;
 }

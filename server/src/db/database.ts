@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool, sql } from 'kysely';
 import pg from 'pg';
 
 /** Each feature adds its own tables, by merging into this interface beside its migrations. */
@@ -54,4 +54,9 @@ export async function inTransaction<T>(
   return queryBuilder({ connect: () => Promise.resolve(client), end: () => Promise.resolve() })
     .transaction()
     .execute((db) => work({ db, client }));
+}
+
+/** Waits for the advisory lock called `name`, and holds it until `transaction` ends. */
+export async function acquireLock(transaction: Db, name: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(transaction);
 }

@@ -11,13 +11,15 @@ const UNSTORABLE_TEXT = ['22021', '22P05'];
 export const notFound = (): ApiError =>
   new ApiError('not_found', "That isn't here. It may have been removed.");
 
+export const createUnstorableTextError = (): ApiError =>
+  new ApiError('invalid_request', "The text holds a character that can't be stored.");
+
 function asApiError(error: Thrown): ApiError {
   if (error instanceof ApiError) return error;
   const code = typeof error.code === 'string' ? error.code : error.message;
   if (error.statusCode === 413) return new ApiError('too_large', 'That is too large to send.');
   if (error.statusCode && error.statusCode < 500) return new ApiError('invalid_request', error.message);
-  if (UNSTORABLE_TEXT.includes(code))
-    return new ApiError('invalid_request', "The text holds a character that can't be stored.");
+  if (UNSTORABLE_TEXT.includes(code)) return createUnstorableTextError();
   if (DATABASE_DOWN.test(code))
     return new ApiError('unavailable', 'Unavailable just now. Try again in a moment.');
   return new ApiError('internal', 'Something went wrong on our side. Try again in a moment.');

@@ -8,7 +8,7 @@ import { LRUCache } from 'lru-cache';
 import type { TableName } from '../db/changes';
 import type { Hold } from '../db/hold';
 import { computeEtag, matchesEtag } from './etag';
-import type { Route } from './route';
+import { JSON_MEDIA_TYPE, type Route } from './route';
 
 const INPUTS_HELD_PER_ROUTE = 200;
 
@@ -63,7 +63,7 @@ export function heldRoute<E extends Endpoint<'public'>>(
     max: INPUTS_HELD_PER_ROUTE,
     memoMethod: (_key, _stale, { context }) => holdReply(context as ValidInput<E>),
   });
-  const type = endpoint.produces ?? 'application/json; charset=utf-8';
+  const type = endpoint.produces ?? JSON_MEDIA_TYPE;
 
   return {
     endpoint,

@@ -1,5 +1,6 @@
 import { ApiError } from '@campus/core/api/errors';
 import type { FastifyRequest } from 'fastify';
+import { createUnstorableTextError } from './errors';
 
 const MAX_DEPTH = 32;
 // Schema validation costs far more for each value than parsing does, and it blocks the event loop.
@@ -11,8 +12,7 @@ const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
 function checkLimits(input: object): void {
   const queue: { value: unknown; depth: number }[] = [{ value: input, depth: 0 }];
   for (const { value, depth } of queue) {
-    if (typeof value === 'string' && UNSTORABLE_CHARACTER.test(value))
-      throw new ApiError('invalid_request', "The text holds a character that can't be stored.");
+    if (typeof value === 'string' && UNSTORABLE_CHARACTER.test(value)) throw createUnstorableTextError();
     if (typeof value !== 'object' || value === null) continue;
     if (depth === MAX_DEPTH)
       throw new ApiError('invalid_request', `The request is nested more than ${MAX_DEPTH} levels deep.`);

@@ -3,6 +3,8 @@ import type { Endpoint, Output, ValidInput } from '@campus/core/api/endpoint';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Editor, Viewer } from './gate';
 
+export const JSON_MEDIA_TYPE = 'application/json; charset=utf-8';
+
 type Caller<A extends Access> = A extends 'public'
   ? unknown
   : A extends EditorAccess
@@ -39,6 +41,21 @@ export function route<E extends Endpoint>(
       const output = endpoint.output.parse(await handler(call as Call<E>));
       if (endpoint.produces) call.reply.type(endpoint.produces);
       return output;
+    },
+  };
+}
+
+/** Like `route`, for a hot path that caches its JSON. The output schema is not applied, so `handler` must match it. */
+export function createSerializedRoute<E extends Endpoint>(
+  endpoint: E,
+  handler: (call: Call<E>) => Promise<string | Buffer>,
+): Route {
+  return {
+    endpoint,
+    async handle(call) {
+      const body = await handler(call as Call<E>);
+      call.reply.type(JSON_MEDIA_TYPE);
+      return body;
     },
   };
 }

@@ -110,11 +110,14 @@ async function storeRecords<Fields extends object>(
 
   const unlisted = sql`${!importing.hasUnknownRow()} and ${source} = any(sources)
     and (${definition.removable?.(importing) ?? sql`true`})
-    and id <> all(${[...importing.keptKeys].map(getId)})
+    and id <> all(${[...importing.keptKeys].map(getId).concat(withheldIds)})
     and not exists (select from incoming where incoming.id = ${table}.id)`;
   // A private record is removed even if the file has bad rows, or another source still lists it.
+  // In that case `source` goes first, so that the other's next import doesn't restore the record.
   const removed = await tally(sql`
-    update ${table} set deleted_by = 'source', sources = '{}', ${newVersion}
+    update ${table} set deleted_by = 'source', ${newVersion},
+      sources = case when sources = array[${source}] then '{}'
+        else array_prepend(${source}, array_remove(sources, ${source})) end
     where deleted_by is null and id in (
       select id from ${table} where ${unlisted} and cardinality(sources) = 1
       union select id from ${table} where id = any(${withheldIds}) and sources <> '{}'

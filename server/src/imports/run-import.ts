@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Store } from '../context';
-import { inTransaction } from '../db/database';
+import { acquireLock, inTransaction } from '../db/database';
 import type { ImportChanges, ImportKind } from './import-kind';
 import { type ImportFile, ImportRefused, type Problem, type Reading, type ReadOptions } from './reading';
 
@@ -53,7 +53,7 @@ export function runImport({ pool, campus, clock }: Store, request: ImportRequest
   };
 
   return inTransaction(pool, async (transaction) => {
-    await sql`select pg_advisory_xact_lock(hashtext(${`import ${kind.name}`}))`.execute(transaction.db);
+    await acquireLock(transaction.db, `import ${kind.name}`);
     if (dryRun) await sql`savepoint untouched`.execute(transaction.db);
     const changes = await kind.store({
       ...transaction,

@@ -1,9 +1,8 @@
 import { dateAt, instantOf } from '@campus/core/campus-time';
 import { Logger, run, runMigrations, type Runner } from 'graphile-worker';
-import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Context } from '../context';
-import { inTransaction } from '../db/database';
+import { acquireLock, inTransaction } from '../db/database';
 
 /** Work that one instance does in the background. A failed run is tried again later. */
 export interface Job {
@@ -20,7 +19,7 @@ const NIGHTLY_CAMPUS_TIME = '03:00';
 export async function migrateJobQueue(pgPool: pg.Pool): Promise<void> {
   await inTransaction(pgPool, async ({ db }) => {
     // The queue's own migrator fails when two instances create its schema together.
-    await sql`select pg_advisory_xact_lock(hashtext('job queue'))`.execute(db);
+    await acquireLock(db, 'job queue');
     await runMigrations({ pgPool, logger: new Logger(() => () => undefined) });
   });
 }

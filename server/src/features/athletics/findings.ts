@@ -4,24 +4,21 @@ import { metresBetween, type Position } from '@campus/core/geo';
 import { sql } from 'kysely';
 import { type ContentRecord, liveRecords } from '../../content/content-table';
 import type { Context } from '../../context';
+import { groupBy } from '../../group-by';
 import { endsAt, startsAt } from '../events/tables';
 import { type Venue, venueMatcher } from './match-venue';
 
 const FURTHEST_VENUE_KM = 200;
 
-function gamesWithNoVenue(games: readonly ContentRecord<'games'>[]): Finding[] {
-  const byPlace = new Map<string, { first: ContentRecord<'games'>; count: number }>();
-  for (const game of games) {
-    const { first, count } = byPlace.get(game.locationName || game.id) ?? { first: game, count: 0 };
-    byPlace.set(game.locationName || game.id, { first, count: count + 1 });
-  }
-  return [...byPlace].map(([place, { first, count }]) => ({
-    key: `no venue ${place}`,
+function describeMissingVenues(games: readonly ContentRecord<'games'>[]): Finding[] {
+  const byLocation = groupBy(games, ({ id, locationName }) => locationName || id);
+  return [...byLocation].map(([location, [first, ...others]]) => ({
+    key: `no venue ${location}`,
     group: 'Home games with no venue',
     area: 'athletics',
     urgent: false,
     title: first.locationName || 'No place given',
-    detail: `No check-in at ${first.title}${count > 1 ? ` and ${count - 1} more` : ''}. Choose a venue, or mark the game as at a neutral site.`,
+    detail: `No check-in at ${first.title}${others.length > 0 ? ` and ${others.length} more` : ''}. Choose a venue, or mark the game as at a neutral site.`,
     link: `/games/${first.id}`,
     alias: first.locationName ? { type: 'venues', text: first.locationName } : undefined,
   }));
@@ -50,7 +47,9 @@ export async function athleticsFindings({ db, clock, campus }: Context): Promise
     orderBy: startsAt,
   });
   return [
-    ...gamesWithNoVenue(games.filter((game) => game.site === 'home' && !game.cancelled && !matchVenue(game))),
+    ...describeMissingVenues(
+      games.filter((game) => game.site === 'home' && !game.cancelled && !matchVenue(game)),
+    ),
     ...misplacedVenues(venues, campus.profile.center),
   ];
 }

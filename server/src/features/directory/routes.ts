@@ -8,7 +8,7 @@ import { LRUCache } from 'lru-cache';
 import { liveRecord } from '../../content/content-table';
 import type { Context } from '../../context';
 import { notFound } from '../../http/errors';
-import { type Call, type Route, route } from '../../http/route';
+import { createSerializedRoute, route, type Route } from '../../http/route';
 import { holdPlaceMatcher, type MatchPlace } from '../buildings/match-place';
 import { createDirectorySearch, type DirectoryRecord } from './search';
 
@@ -57,15 +57,7 @@ function createSearchRoute(context: Context, getPlaceMatcher: () => Promise<Matc
     return body;
   }
 
-  return {
-    endpoint: searchDirectory,
-    async handle(call) {
-      const { input, reply } = call as Call<typeof searchDirectory>;
-      const body = await getReplyBody(searchText(input.q));
-      reply.type('application/json; charset=utf-8');
-      return body;
-    },
-  };
+  return createSerializedRoute(searchDirectory, ({ input }) => getReplyBody(searchText(input.q)));
 }
 
 export function directoryRoutes(context: Context): Route[] {

@@ -21,11 +21,7 @@ export async function inChange<T>(editing: Editing, work: (editing: Editing) => 
 }
 
 async function finishChange(editing: Editing, id: string): Promise<Entry> {
-  const entry = await readEntry(editing, id).catch((error: unknown) => {
-    throw error instanceof ApiError
-      ? new ApiError('forbidden', "That belongs to an area that you don't edit.")
-      : error;
-  });
+  const entry = await readEntry(editing, id);
   if (entry.publishAt && entry.expireAt && Date.parse(entry.expireAt) <= Date.parse(entry.publishAt)) {
     const expireAt = 'Choose a time after it starts to show';
     throw new ApiError('invalid_request', 'It would be hidden before it shows.', { expireAt });
@@ -99,7 +95,7 @@ export async function actOnEntries(
   editing: Editing,
   input: { ids: string[]; action: Action },
 ): Promise<{ count: number }> {
-  const { db, table, inReach, now } = editing;
+  const { db, table, now } = editing;
   const [assignment, appliesTo] = {
     publish: [
       sql`draft = false, publish_at = case when publish_at <= ${new Date(now)} then publish_at end,
@@ -112,7 +108,7 @@ export async function actOnEntries(
   }[input.action];
   const { rows } = await sql<{ id: string }>`
     update ${table} set ${assignment}, ${incrementVersion(editing.now, editing.editor.name)}
-    where id = any(${input.ids}) and ${appliesTo} and ${inReach} returning id
+    where id = any(${input.ids}) and ${appliesTo} returning id
   `.execute(db);
   for (const { id } of rows) await finishChange(editing, id);
   return { count: rows.length };

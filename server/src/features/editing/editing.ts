@@ -14,7 +14,6 @@ export interface Editing {
   db: Db;
   now: Instant;
   table: RawBuilder<unknown>;
-  inReach: RawBuilder<unknown>;
 }
 
 export function startEditing(context: Context, content: StoredContent, editor: Editor): Editing {
@@ -25,6 +24,5 @@ export function startEditing(context: Context, content: StoredContent, editor: E
     db: context.db,
     now: context.clock.now(),
     table: sql.table(content.type.name),
-    inReach: sql`(${content.reach?.(editor) ?? sql`true`})`,
   };
 }

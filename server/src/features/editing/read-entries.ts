@@ -31,9 +31,9 @@ export async function listEntries(editing: Editing, page: Page): Promise<{ items
 }
 
 export async function readEntry(editing: Editing, id: string, { lock = false } = {}): Promise<Entry> {
-  const { db, table, inReach } = editing;
+  const { db, table } = editing;
   const { rows } = await sql<Entry>`
-    select ${entryColumns(editing)} from ${table} where id = ${id} and ${inReach} ${lock ? sql`for no key update` : sql``}
+    select ${entryColumns(editing)} from ${table} where id = ${id} ${lock ? sql`for no key update` : sql``}
   `.execute(db);
   if (!rows[0]) throw notFound();
   return rows[0];

@@ -41,9 +41,8 @@ function fieldCondition({ context, now }: Editing, [name, value]: [string, strin
 }
 
 export function conditionOf(editing: Editing, { search, status, origin, where }: Selection): Sql {
-  const { content, now, inReach } = editing;
+  const { content, now } = editing;
   const conditions = [
-    inReach,
     status ? sql`${statusAt(now)} = ${status}` : sql`deleted_by is null`,
     ...[...new URLSearchParams(where)].map((condition) => fieldCondition(editing, condition)),
   ];

@@ -1,16 +1,12 @@
 import type { Command } from 'commander';
-import * as z from 'zod/mini';
-import { readCampus } from '../../campus-folder';
+import { loadCampus } from '../../campus-folder';
 import { existingFile } from '../../cli/arguments';
 import type { ImportFile } from '../../imports/reading';
-import { systemClock } from '../../services/clock';
-import { readEnvironment, storageSettings } from '../../settings';
 import { convertOsm } from './convert-osm';
 import { mapPath, writeBaseMap } from './map-file';
 
 async function makeMap(file: ImportFile): Promise<void> {
-  const { CAMPUS_DIR } = readEnvironment(z.pick(storageSettings, { CAMPUS_DIR: true }), process.env);
-  const { folder } = await readCampus(CAMPUS_DIR, systemClock.now());
+  const { folder } = await loadCampus(process.env);
   const map = await convertOsm(file);
   await writeBaseMap(folder, map);
   const buildings = map.areas.filter(({ kind }) => kind === 'building').length;

@@ -4,12 +4,12 @@ import { listDates } from '@campus/core/features/schedule/class-days';
 import { sql } from 'kysely';
 import type { Campus } from '../../campus-folder';
 import { liveRecords } from '../../content/content-table';
-import type { Db } from '../../db/database';
+import { acquireLock, type Db } from '../../db/database';
 import { announceToAll } from '../announcements/announce';
 
 /** Tells the campus once of each coming closure, and once more if it is called off. It is safe to repeat. */
 export async function announceClosures(db: Db, campus: Campus, now: Instant): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('announce closures'))`.execute(db);
+  await acquireLock(db, 'announce closures');
   const today = dateAt(campus.zone, now);
   const closures = await liveRecords(db, 'academicCalendar', now, {
     where: sql`fields ->> 'kind' = 'closure'`,

@@ -1,6 +1,6 @@
 import { type EnrollmentRole, getMySchedule, type Schedule } from '@campus/core/features/schedule/contract';
 import type { Context } from '../../context';
-import type { Call, Route } from '../../http/route';
+import { createSerializedRoute, type Route } from '../../http/route';
 import { courseIdOf, type SectionKey } from './tables';
 import { type Timetable, timetableOf } from './timetable';
 
@@ -16,7 +16,10 @@ async function enrollmentsOf({ pool }: Context, universityId: string | null): Pr
 }
 
 export async function readSchedule(context: Context, universityId: string | null): Promise<Schedule> {
-  const [{ course, calendar }, enrollments] = await Promise.all([timetableOf(context), enrollmentsOf(context, universityId)]);
+  const [{ course, calendar }, enrollments] = await Promise.all([
+    timetableOf(context),
+    enrollmentsOf(context, universityId),
+  ]);
   const courses = enrollments.flatMap((enrollment) => {
     const found = course(courseIdOf(enrollment));
     return found ? { ...found, role: enrollment.role } : [];
@@ -41,14 +44,12 @@ function scheduleWriter({ course, calendar }: Timetable): (enrollments: Enrolled
 
 export function myScheduleRoute(context: Context): Route {
   let latest: { timetable: Timetable; write: (enrollments: Enrolled[]) => string } | undefined;
-  return {
-    endpoint: getMySchedule,
-    async handle(call) {
-      const { viewer, reply } = call as Call<typeof getMySchedule>;
-      const [timetable, enrollments] = await Promise.all([timetableOf(context), enrollmentsOf(context, viewer.universityId)]);
-      if (latest?.timetable !== timetable) latest = { timetable, write: scheduleWriter(timetable) };
-      reply.type('application/json; charset=utf-8');
-      return latest.write(enrollments);
-    },
-  };
+  return createSerializedRoute(getMySchedule, async ({ viewer }) => {
+    const [timetable, enrollments] = await Promise.all([
+      timetableOf(context),
+      enrollmentsOf(context, viewer.universityId),
+    ]);
+    if (latest?.timetable !== timetable) latest = { timetable, write: scheduleWriter(timetable) };
+    return latest.write(enrollments);
+  });
 }

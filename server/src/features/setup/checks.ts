@@ -2,8 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Person } from '@campus/core/adapter';
 import { dateAt, timeAt } from '@campus/core/campus-time';
-import * as z from 'zod/mini';
-import { type Campus, readCampus } from '../../campus-folder';
+import { loadCampus } from '../../campus-folder';
 import type { WithStore } from '../../cli/open-store';
 import { systemClock as clock } from '../../services/clock';
 import { identityFromSettings } from '../../services/identity';
@@ -33,11 +32,6 @@ interface Check {
 
 const ADAPTER_FIX_HINT = "Compare the adapter's URL and token with docs/adapters.md.";
 const ADAPTER_RESPONDS = 'The adapter responds. Pass --student ID to test a real lookup.';
-
-function loadCampus(environment: Environment): Promise<Campus> {
-  const { CAMPUS_DIR } = readEnvironment(z.pick(serverSettings, { CAMPUS_DIR: true }), environment);
-  return readCampus(CAMPUS_DIR, clock.now());
-}
 
 function getLookupPerson(studentId: string | undefined): Person {
   return studentId

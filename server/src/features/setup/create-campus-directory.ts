@@ -3,6 +3,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { campusFile } from '../../campus-folder';
+import { drawDefaultIcon } from '../../default-icon';
 import { checkSetup, SetupError } from '../../settings';
 
 export interface InitOptions {
@@ -14,14 +15,6 @@ export interface InitOptions {
   locale: string;
   currency: string;
 }
-
-/** A mortarboard on the brand colour, until the campus supplies its own icon. */
-const drawDefaultIcon = (color: string): Buffer =>
-  Buffer.from(`<svg width="1024" height="1024" viewBox="-22 -22 140 140" fill="#fff">
-    <rect x="-22" y="-22" width="140" height="140" fill="${color}"/>
-    <path d="M48 18 90 38 48 58 6 38ZM24 53 48 64.5 72 53V67Q48 86 24 67Z"/>
-    <rect x="82" y="38" width="4" height="28" rx="2"/>
-  </svg>`);
 
 export async function createCampusDirectory(directory: string, options: InitOptions): Promise<void> {
   const configPath = join(directory, 'campus.json');

@@ -1,11 +1,6 @@
 import { join } from 'node:path';
 import type { Context } from '../../context';
-
-const buildDefaultIcon = (brandColor: string): Buffer =>
-  Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 512 512">
-    <path d="M0 0h512v512H0z" fill="${brandColor}"/>
-    <path d="m256 150 156 72-156 72-156-72zm-92 128 92 42 92-42v50c-44 46-140 46-184 0z" fill="#fff"/>
-  </svg>`);
+import { drawDefaultIcon } from '../../default-icon';
 
 async function resizeToPng(source: string | Buffer, size: number): Promise<Buffer> {
   const { default: sharp } = await import('sharp');
@@ -17,6 +12,6 @@ async function resizeToPng(source: string | Buffer, size: number): Promise<Buffe
 export function renderIcon({ campus, log }: Context, size: number): Promise<Buffer> {
   return resizeToPng(join(campus.folder, 'icon.png'), size).catch((error: unknown) => {
     log.warn({ err: error }, 'icon.png in CAMPUS_DIR is unreadable; serving the default icon');
-    return resizeToPng(buildDefaultIcon(campus.profile.brandColor), size);
+    return resizeToPng(drawDefaultIcon(campus.profile.brandColor), size);
   });
 }

@@ -6,6 +6,10 @@ export const calendarSubscription: Feature = {
   migrations: { '0610-calendar-links': { up: createCalendarLinks } },
   routes: calendarRoutes,
   personalData: async ({ db }, { userId }) => ({
-    calendarLinks: await db.selectFrom('calendarLinks').select('createdAt').where('userId', '=', userId).execute(),
+    calendarLinks: await db
+      .selectFrom('calendarLinks')
+      .select('createdAt')
+      .where('userId', '=', userId)
+      .execute(),
   }),
 };

@@ -1,6 +1,11 @@
 import { rolesAllow } from '@campus/core/access';
 import { pathOf } from '@campus/core/api/client';
-import { createCalendarLink, getCalendarLink, getClassCalendar, revokeCalendarLink } from '@campus/core/features/calendar-subscription/contract';
+import {
+  createCalendarLink,
+  getCalendarLink,
+  getClassCalendar,
+  revokeCalendarLink,
+} from '@campus/core/features/calendar-subscription/contract';
 import type { Context } from '../../context';
 import { notFound } from '../../http/errors';
 import { route, type Route } from '../../http/route';
@@ -13,7 +18,11 @@ export function calendarRoutes(context: Context): Route[] {
   const signer = signerFor(settings, 'calendar link');
 
   async function linkOf(userId: string): Promise<{ url: string | null }> {
-    const link = await db.selectFrom('calendarLinks').select('id').where('userId', '=', userId).executeTakeFirst();
+    const link = await db
+      .selectFrom('calendarLinks')
+      .select('id')
+      .where('userId', '=', userId)
+      .executeTakeFirst();
     if (!link) return { url: null };
     const token = Buffer.from(signer.sign(link.id)).toString('base64url');
     return { url: settings.PUBLIC_URL + pathOf(getClassCalendar, { token }) };

@@ -8,7 +8,10 @@ import { timetableOf } from './timetable';
 const MOST_LISTED = 100;
 
 /** The sections under each of their keys, the commonest key first. */
-function tally(sections: Section[], keysOf: (section: Section) => string[]): [key: string, sections: Section[]][] {
+function tally(
+  sections: Section[],
+  keysOf: (section: Section) => string[],
+): [key: string, sections: Section[]][] {
   const groups = new Map<string, Section[]>();
   for (const section of sections) {
     for (const key of new Set(keysOf(section))) {
@@ -27,20 +30,27 @@ function naming(sections: Section[]): string {
 
 /** "WEST" of "WEST LECT 1", and "Old Gym" of "Old Gym 12". */
 function buildingPart(location: string): string {
-  return /^[A-Z]{2,6}(?![a-zA-Z])/.exec(location)?.[0] ?? (location.replace(/[\s,-]*(room )?\S*\d.*$/i, '') || location);
+  return (
+    /^[A-Z]{2,6}(?![a-zA-Z])/.exec(location)?.[0] ??
+    (location.replace(/[\s,-]*(room )?\S*\d.*$/i, '') || location)
+  );
 }
 
 export async function scheduleFindings(context: Context): Promise<Finding[]> {
   const { sections, terms, placeOf } = await timetableOf(context);
   const today = dateAt(context.campus.zone, context.clock.now());
-  const current = [...sections.values()].filter(({ term, record }) => (record.endDate ?? terms.get(term)?.endDate ?? today) >= today);
+  const current = [...sections.values()].filter(
+    ({ term, record }) => (record.endDate ?? terms.get(term)?.endDate ?? today) >= today,
+  );
 
   const unmatched = tally(current, ({ record }) =>
     record.meetings
       .filter(({ location }) => location && !isOnline(location) && !placeOf(location).buildingId)
       .map(({ location }) => buildingPart(location)),
   );
-  const undated = tally(current, ({ term, record }) => ((record.startDate && record.endDate) || terms.has(term) ? [] : [term]));
+  const undated = tally(current, ({ term, record }) =>
+    (record.startDate && record.endDate) || terms.has(term) ? [] : [term],
+  );
 
   return [
     ...undated.map(([term, affected]): Finding => ({

@@ -5,6 +5,8 @@ import { readWaitlists } from './read-waitlists';
 
 export const waitlists: Feature = {
   routes: (context) => [
-    route(getMyWaitlists, async ({ viewer }) => ({ items: await readWaitlists(context, viewer.universityId) })),
+    route(getMyWaitlists, async ({ viewer }) => ({
+      items: await readWaitlists(context, viewer.universityId),
+    })),
   ],
 };

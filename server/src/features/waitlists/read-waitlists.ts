@@ -22,6 +22,15 @@ export async function readWaitlists(context: Context, universityId: string | nul
     if (!course || course.endDate < dateAt(campus.zone, clock.now())) return [];
     const { id, code, title, instructor, term } = course;
     const termName = timetable.terms.get(term)?.name ?? term;
-    return { id, code, title, instructor, termName, status, position, offerExpiresAt: offerExpiresAt?.toISOString() ?? null };
+    return {
+      id,
+      code,
+      title,
+      instructor,
+      termName,
+      status,
+      position,
+      offerExpiresAt: offerExpiresAt?.toISOString() ?? null,
+    };
   });
 }

@@ -42,9 +42,15 @@ export async function replaceByTerm(importing: Importing, replacement: Replaceme
       using (${columns(key)})
   `.execute(db);
 
-  const { rows } = await sql<{ outcome: string; count: number }>`select outcome, count(*) from delta group by outcome`.execute(db);
+  const { rows } = await sql<{
+    outcome: string;
+    count: number;
+  }>`select outcome, count(*) from delta group by outcome`.execute(db);
   const countOf = (wanted: string): number => rows.find(({ outcome }) => outcome === wanted)?.count ?? 0;
-  async function apply(outcome: string, write: (delta: RawBuilder<unknown>) => RawBuilder<unknown>): Promise<Tally> {
+  async function apply(
+    outcome: string,
+    write: (delta: RawBuilder<unknown>) => RawBuilder<unknown>,
+  ): Promise<Tally> {
     const count = countOf(outcome);
     if (count === 0) return { count, examples: [] };
     const delta = sql`(select * from delta where outcome = ${outcome}) delta`;
@@ -57,10 +63,15 @@ export async function replaceByTerm(importing: Importing, replacement: Replaceme
 
   const all = columns([...key, ...values]);
   return {
-    added: await apply('added', (delta) => sql`insert into ${table} (${all}, source) select ${all}, ${source} from ${delta}`),
+    added: await apply(
+      'added',
+      (delta) => sql`insert into ${table} (${all}, source) select ${all}, ${source} from ${delta}`,
+    ),
     changed: await apply(
       'changed',
-      (delta) => sql`update ${table} set (${columns(values)}, source) = (${columns(values, 'delta')}, ${source})
+      (
+        delta,
+      ) => sql`update ${table} set (${columns(values)}, source) = (${columns(values, 'delta')}, ${source})
         from ${delta} where ${sameKey}`,
     ),
     removed: await apply('removed', (delta) => sql`delete from ${table} using ${delta} where ${sameKey}`),

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { seedUnmatchedLocation } from '../../scenarios/data-health';
-import { button, expectAccessible, screenTitle } from '../../support/app';
+import { button, expectAccessible, screenTitle, tabTo } from '../../support/app';
 import { expect, openConsole, openMenuPage, signInToConsole, test } from '../../support/console';
 
 async function expectPageAccessible(page: Page, title: string | RegExp) {
@@ -34,4 +34,17 @@ test('a form that fails validation names its errors accessibly', async ({ page }
     await expect(page.getByRole('alert').filter({ hasText: 'Not saved yet' })).toContainText(expectedError);
     await expectPageAccessible(page, /^New /);
   }
+});
+
+test('an editor publishes an article by keyboard alone', async ({ page }) => {
+  await openConsole(page, 'editor');
+  for (const linkName of ['News', 'New article']) {
+    await tabTo(page.getByRole('link', { name: linkName, exact: true }).first());
+    await page.keyboard.press('Enter');
+  }
+  await tabTo(page.getByRole('textbox', { name: 'Title' }));
+  await page.keyboard.type('Library extends its hours');
+  await tabTo(button(page, 'Publish'));
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert').filter({ hasText: /^Saved/ })).toBeVisible();
 });

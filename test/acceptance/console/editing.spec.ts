@@ -117,3 +117,16 @@ test.describe('for an editor in Tokyo', () => {
     ]);
   });
 });
+
+test('unsaved text survives deleting its record', async ({ page, campus }) => {
+  const articlePath = `/news/${await publishArticle(campus, 'Library hours')}`;
+  await openConsole(page, 'editor', articlePath);
+  await page.getByRole('textbox', { name: 'Title' }).fill('Longer library hours');
+  await button(page, 'Delete').click();
+  await expect(page).toHaveURL(/\/console\/news$/);
+
+  await page.goBack();
+  await button(page, 'Bring back').click();
+  await expect(button(page, 'Delete')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Longer library hours');
+});

@@ -5,6 +5,7 @@ import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-nati
 import Svg, { Line } from 'react-native-svg';
 import { useCampus, useNow } from '../../data';
 import { Card, radius, space, Text, useColors } from '../../ui';
+import { CurrentTimeLine } from './current-time-line';
 import { WeekDayColumn } from './week-day-column';
 import { computeWeekMetrics, getDayWidthStyle, type WeekMetrics } from './week-metrics';
 
@@ -86,6 +87,7 @@ export function WeekGrid({ week, onPress }: WeekGridProps): ReactNode {
         </View>
         <View style={[styles.row, { paddingLeft: metrics.axisWidth, height: metrics.height }]}>
           <HourLines metrics={metrics} />
+          <CurrentTimeLine week={week} metrics={metrics} />
           {week.map((day) => (
             <WeekDayColumn key={day.date} day={day} metrics={metrics} onPress={onPress} />
           ))}

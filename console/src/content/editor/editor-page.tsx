@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useNavigate, useParams } from 'react-router-dom';
 import { useApiQuery } from '../../data/use-api';
 import { useCampus } from '../../data/use-campus';
-import { dropUnsavedWork, workKey } from '../../session/unsaved-work';
 import { PageFrame } from '../../ui/page-frame';
 import { QueryView } from '../../ui/query-view';
 import type { Resource } from '../definition';
@@ -21,10 +20,7 @@ const backTo = ({ type, title }: Resource): { to: string; label: string } => ({
 function Actions({ resource, entry: { id, status } }: { resource: Resource; entry: Entry }): ReactNode {
   const acting = useAction(resource);
   const navigate = useNavigate();
-  function leave(): void {
-    dropUnsavedWork(workKey(resource.type.name, id));
-    void navigate(backTo(resource).to);
-  }
+  const returnToList = (): void => void navigate(backTo(resource).to);
   return (
     <>
       <HistoryButton endpoints={resource.endpoints} id={id} />
@@ -37,7 +33,7 @@ function Actions({ resource, entry: { id, status } }: { resource: Resource; entr
           variant="outlined"
           color="error"
           startIcon={<DeleteIcon />}
-          onClick={() => acting.mutate({ ids: [id], action: 'delete' }, { onSuccess: leave })}
+          onClick={() => acting.mutate({ ids: [id], action: 'delete' }, { onSuccess: returnToList })}
         >
           Delete
         </Button>

@@ -1,8 +1,9 @@
-import { DAY } from '@campus/core/campus-time';
+import { DAY, timeAt } from '@campus/core/campus-time';
 import { getTimetableSummary } from '@campus/core/features/shuttles/console-contract';
 import { getRouteLines, getTimetable } from '@campus/core/features/shuttles/contract';
+import { listDepartures } from '@campus/core/features/shuttles/departures';
 import { timetableFindings } from '@campus/server/features/shuttles/findings';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { seedTimetable } from '../../scenarios/shuttles';
 import { test } from '../../support/api-test';
 import { buildFeed, CALENDAR_HEADER, joinLines, zipFeed } from '../../support/gtfs';
@@ -41,6 +42,31 @@ test('importing the same feed again changes nothing', async ({ campus }) => {
     changed: { count: 0 },
     removed: { count: 0 },
     unchanged: 1,
+  });
+});
+
+describe.each(['blue', 'green'])('a feed for route %s that starts in three days', (routeId) => {
+  const nextFeed = zipFeed(
+    buildFeed(['16:00'], {
+      'routes.txt': joinLines('route_id,route_long_name', `${routeId},Next Line`),
+      'trips.txt': joinLines('route_id,service_id,trip_id', `${routeId},daily,T0`),
+      'calendar.txt': joinLines(CALENDAR_HEADER, 'daily,1,1,1,1,1,1,1,20270311,20271231'),
+    }),
+  );
+
+  test('leaves the current times in force until then', async ({ campus }) => {
+    await seedTimetable(campus, ['14:30']);
+    await campus.import('shuttles', 'next.zip', nextFeed);
+    const departures = listDepartures(await campus.guest(getTimetable, {}), 'union', campus.clock.now());
+    const times = departures.map(({ departsAt }) => timeAt(campus.context.campus.zone, departsAt));
+    expect(times).toEqual([...Array(3).fill('14:30'), ...Array(5).fill('16:00')]);
+  });
+
+  test('changes nothing when imported again', async ({ campus }) => {
+    await seedTimetable(campus, ['14:30']);
+    await campus.import('shuttles', 'next.zip', nextFeed);
+    const { added, changed, removed } = await campus.import('shuttles', 'next.zip', nextFeed);
+    expect([added.count, changed.count, removed.count]).toEqual([0, 0, 0]);
   });
 });
 

@@ -28,8 +28,10 @@ export function timetableOfDays(schedules: readonly RouteSchedule[], dates: read
   const served = new Set(
     routes.flatMap(({ patterns }) => patterns.flatMap(({ calls }) => calls.map(({ stopId }) => stopId))),
   );
+  // A route that has ended may hold an outdated copy of a stop.
+  const runningSchedules = schedules.filter((schedule) => routes.some(({ id }) => id === schedule.id));
   const stops = new Map(
-    schedules.flatMap((schedule) => schedule.stops.map((stop) => [stop.id, stop] as const)),
+    runningSchedules.flatMap((schedule) => schedule.stops.map((stop) => [stop.id, stop] as const)),
   );
   return {
     days: zone ? dates.map((date) => serviceDay(zone, date)) : [],

@@ -1,6 +1,7 @@
+import type { IsoDate } from '@campus/core/campus-time';
 import type { Line, ShuttleRoute, ShuttleStop } from '@campus/core/features/shuttles/contract';
 import { ImportRefused, type Reading } from '../../../imports/reading';
-import { type Period, periodOf, type Service } from '../service-calendar';
+import { type Period, periodOf, type Service, spanOf } from '../service-calendar';
 import { type FeedFileName, withFeedFiles } from './feed-files';
 import { type Feed, reportIn } from './feed-table';
 import { readRoutes, readStops, readZone } from './read-network';
@@ -30,6 +31,8 @@ export interface SoundTrip
 
 export interface Gtfs {
   zone: string;
+  /** The first date on which any trip runs. */
+  firstDate: IsoDate | undefined;
   routes: ShuttleRoute[];
   /** Unpacked one at a time, to keep memory low. A faulty trip is reported and left out. */
   tripsOf: (route: ShuttleRoute) => Iterable<SoundTrip>;
@@ -89,7 +92,11 @@ async function readFeed(feed: Feed): Promise<Gtfs> {
       };
     }
   }
-  return { zone, routes: [...routes.values()], tripsOf, shapeOf };
+  const usedServices = new Set([...trips.values()].map(({ service }) => service));
+  const usedPeriods = [...periods].flatMap(([service, period]) =>
+    period && usedServices.has(service) ? period : [],
+  );
+  return { zone, firstDate: spanOf(usedPeriods)?.firstDate, routes: [...routes.values()], tripsOf, shapeOf };
 }
 
 export function readGtfs(reading: Reading): Promise<Gtfs> {

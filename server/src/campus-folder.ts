@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { campusFormat, type CampusFormat } from '@campus/core/campus-format';
 import type { Instant, Zone } from '@campus/core/campus-time';
 import { type CampusProfile, campusProfile } from '@campus/core/features/config/contract';
+import { buildCallLink } from '@campus/core/features/directory/contact-links';
 import * as z from 'zod/mini';
 import { systemClock } from './services/clock';
 import { checkSetup, type Environment, readEnvironment, SetupError, storageSettings } from './settings';
@@ -43,7 +44,14 @@ export const campusFile = z.strictObject({
   locale: z.string().check(z.refine(isLocale, 'Use a language tag such as en-US')),
   timeZone: z.string().check(z.refine(isRegionZoneName, REGION_ZONE_HINT)),
   links: z._default(campusProfile.shape.links, {}),
-  emergencyNumbers: z._default(campusProfile.shape.emergencyNumbers, []),
+  emergencyNumbers: z
+    ._default(campusProfile.shape.emergencyNumbers, [])
+    .check(
+      z.refine(
+        (numbers) => numbers.every(({ phone }) => buildCallLink(phone)),
+        'Each "phone" must be a dialable number. Put other text in "note"',
+      ),
+    ),
   phoneApp: z.optional(phoneApp),
 });
 

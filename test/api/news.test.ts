@@ -1,5 +1,7 @@
 import { getArticle, listHeadlines, listNews, searchNews } from '@campus/core/features/news/contract';
+import { findStaleNews } from '@campus/server/features/news/findings';
 import { expect } from 'vitest';
+import { seedArticles } from '../scenarios/news';
 import { publishArticle } from '../scenarios/home';
 import { test } from '../support/api-test';
 import type { TestCampus } from '../support/campus';
@@ -57,4 +59,13 @@ test('no endpoint serves an alumni-only article while alumniPersona is off', asy
   ];
   expect(lists.flatMap(getTitles)).toEqual([]);
   await expect(campus.guest(getArticle, { id })).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('data health reports news whose latest article is over 60 days old', async ({ campus }) => {
+  await seedArticles(campus);
+  expect(await findStaleNews(campus.context)).toEqual([]);
+  campus.clock.set('2027-06-01');
+  expect(await findStaleNews(campus.context)).toMatchObject([
+    { title: expect.stringMatching(/is from Mar \d, 2027/) },
+  ]);
 });

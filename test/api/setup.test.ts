@@ -3,6 +3,7 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { zoneName } from '@campus/server/cli/arguments';
+import { readCampus } from '@campus/server/campus-folder';
 import { createCampusDirectory } from '@campus/server/features/setup/create-campus-directory';
 import { runChecks } from '@campus/server/features/setup/run-checks';
 import { expect, onTestFinished } from 'vitest';
@@ -73,6 +74,18 @@ test('campus.json refuses a zone abbreviation', async () => {
   await expect(createCampusDirectory(await createTemporaryDirectory(), options)).rejects.toThrow(
     /timeZone.*abbreviation/,
   );
+});
+
+test('campus.json is rejected if an emergency number is not dialable', async () => {
+  const directory = await createTemporaryDirectory();
+  await createCampusDirectory(directory, initOptions);
+  const configPath = join(directory, 'campus.json');
+  const config = JSON.parse(await readFile(configPath, 'utf8'));
+  await writeFile(
+    configPath,
+    JSON.stringify({ ...config, emergencyNumbers: [{ name: 'Police', phone: '911 (24h)' }] }),
+  );
+  await expect(readCampus(directory, Date.now())).rejects.toThrow('emergencyNumbers: Each "phone"');
 });
 
 test('doctor reports an invalid setting once', async ({ campus }) => {

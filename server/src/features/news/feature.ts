@@ -1,5 +1,6 @@
 import { newsContent } from '@campus/core/features/news/content';
 import type { Feature } from '../../feature';
+import { findStaleNews } from './findings';
 import { newsImport } from './import-news';
 import { newsRoutes } from './routes';
 import { createNews } from './tables';
@@ -9,4 +10,5 @@ export const news: Feature = {
   routes: newsRoutes,
   content: [{ type: newsContent }],
   importKinds: [newsImport],
+  findings: findStaleNews,
 };

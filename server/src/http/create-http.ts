@@ -18,8 +18,9 @@ const defaultHeaders = {
   'x-content-type-options': 'nosniff',
 };
 
-// A write for each line would cost a tenth of a cached reply's CPU time. pino flushes the buffer at exit.
-const logStream = pino.destination({ sync: false, minLength: 4096, periodicFlush: 100 });
+// A write for each line would cost a tenth of a cached reply's CPU time.
+const logStream = pino.destination({ sync: true, minLength: 4096, periodicFlush: 100 });
+process.once('exit', () => logStream.flushSync());
 
 export async function createHttp(settings: Settings): Promise<FastifyInstance> {
   const http = Fastify({

@@ -6,7 +6,6 @@ import { ImportRefused, type Reading } from '../../imports/reading';
 import { isOsmFile } from '../map/read-osm';
 import { linkBuildings, OSM_SOURCE_PREFIX } from './link-buildings';
 import { buildingColumns, readBuildingTable } from './read-building-table';
-import { readOsmBuildings } from './read-osm-buildings';
 
 const MAX_BUILDINGS = 20_000;
 const NEAR_CAMPUS_M = 50_000;
@@ -21,7 +20,10 @@ function looksSwapped({ lat, lng }: Position, center: Position | undefined): boo
 async function readBuildings(reading: Reading, center?: Position): Promise<SourceRecord<BuildingFields>[]> {
   const { file, report } = reading;
   const records: SourceRecord<BuildingFields>[] = [];
-  for await (const record of isOsmFile(file) ? readOsmBuildings(reading) : readBuildingTable(reading)) {
+  const readRecords = isOsmFile(file)
+    ? (await import('./read-osm-buildings')).readOsmBuildings
+    : readBuildingTable;
+  for await (const record of readRecords(reading)) {
     if (records.push(record) > MAX_BUILDINGS)
       throw new ImportRefused(
         `${file.name} is over the limit of ${MAX_BUILDINGS.toLocaleString('en')} buildings.`,

@@ -1,6 +1,6 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import type { Line, ShuttleRoute, ShuttleStop } from '@campus/core/features/shuttles/contract';
-import type { Gtfs } from './gtfs/read-gtfs';
+import type { Gtfs, SoundTrip } from './gtfs/read-gtfs';
 import { type Period, type Service, spanOf } from './service-calendar';
 import type { RouteSchedule, ServiceRun } from './tables';
 
@@ -20,6 +20,15 @@ function entryOf<Key, Value>(map: Map<Key, Value>, key: Key, create: () => Value
   return value;
 }
 
+function hasSamePattern(a: SoundTrip, b: SoundTrip): boolean {
+  if (a.direction !== b.direction || a.headsign !== b.headsign || a.calls.length !== b.calls.length)
+    return false;
+  return a.calls.every(({ stopId, pickup, approximate }, index) => {
+    const other = b.calls[index];
+    return stopId === other?.stopId && pickup === other.pickup && approximate === other.approximate;
+  });
+}
+
 /** Writes each sequence of stops once, and each spacing of times once, however many trips share them. */
 export async function compactRoute(gtfs: Gtfs, route: ShuttleRoute): Promise<CompactRoute | undefined> {
   const services = new Map<Service, { index: number; period: Period }>();
@@ -27,13 +36,18 @@ export async function compactRoute(gtfs: Gtfs, route: ShuttleRoute): Promise<Com
   const ways = new Map<string, { trips: number; shapeId: string | null; stops: ShuttleStop[] }>();
   const served = new Set<ShuttleStop>();
   let count = 0;
+  let previousTrip: SoundTrip | undefined;
+  let key = '';
 
   for (const trip of gtfs.tripsOf(route)) {
     // The server answers other requests while it imports.
     if (count++ % TRIPS_BETWEEN_BREATHS === 0) await breathe();
     const { direction, headsign, calls, offsets, shapeId, stops, period } = trip;
     const service = entryOf(services, trip.service, () => ({ index: services.size, period })).index;
-    const key = JSON.stringify([direction, headsign, calls]);
+    // Consecutive trips mostly share a pattern, and comparing is much cheaper than serializing.
+    if (!previousTrip || !hasSamePattern(trip, previousTrip))
+      key = JSON.stringify([direction, headsign, calls]);
+    previousTrip = trip;
     const { runs } = entryOf(patterns, key, () => {
       for (const stop of stops) served.add(stop);
       return { direction, headsign, calls, runs: new Map<string, ServiceRun>() };

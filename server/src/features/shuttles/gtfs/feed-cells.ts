@@ -34,6 +34,15 @@ export function memoizeReader<T>(read: CellReader<T>): CellReader<T> {
   };
 }
 
+/** Skips `read` for a cell that equals the previous one, which is cheaper than hashing it for a lookup. */
+export function reusePreviousValue<T>(read: CellReader<T>): CellReader<T> {
+  let previous: { cell: string; value: T } | undefined;
+  return (cell) => {
+    if (previous?.cell !== cell) previous = { cell, value: read(cell) };
+    return previous.value;
+  };
+}
+
 const degreesUpTo =
   (most: number): CellReader<number> =>
   (cell) => {

@@ -1,6 +1,13 @@
 import type { Call, ShuttleStop } from '@campus/core/features/shuttles/contract';
 import { expected, optional, required } from '../../../imports/table/columns';
-import { count, leftoverUnlessIn, listedIn, memoizeReader, serviceTime } from './feed-cells';
+import {
+  count,
+  leftoverUnlessIn,
+  listedIn,
+  memoizeReader,
+  reusePreviousValue,
+  serviceTime,
+} from './feed-cells';
 import { type Feed, getRowCapacity, readFeedTable } from './feed-table';
 import { spoilsItsTrip, type Trip } from './read-trips';
 import { createRowIndex } from './row-index';
@@ -33,10 +40,13 @@ export async function readStopTimes(
   const distances = new Float32Array(capacity);
   const pickupTypes = new Uint8ClampedArray(capacity);
   const timepoints = new Uint8ClampedArray(capacity);
-  const readTime = memoizeReader(serviceTime);
+  const readTime = reusePreviousValue(memoizeReader(serviceTime));
   await readFeedTable(feed, 'stop_times.txt', {
     columns: {
-      trip: required(['trip_id'], leftoverUnlessIn(feed, 'stop_times.txt', trips, 'a trip')),
+      trip: required(
+        ['trip_id'],
+        reusePreviousValue(leftoverUnlessIn(feed, 'stop_times.txt', trips, 'a trip')),
+      ),
       // Empty for an on-demand zone, which has no departures.
       stop: expected(['stop_id'], listedIn('stops.txt', new Map(stops.map(({ id }, index) => [id, index])))),
       sequence: required(['stop_sequence'], count),

@@ -10,7 +10,7 @@ const moduleTypes = { '.js': 'jsx' } as const;
 
 // With V8's explicit compile hint, the entry compiles on a background thread while it downloads.
 // The hint must be the first line, and Vite inserts its preload table above an `output.banner`.
-const compileHintPlugin: Plugin = {
+export const compileHintPlugin: Plugin = {
   name: 'compile-hint',
   generateBundle: {
     order: 'post',

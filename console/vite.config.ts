@@ -4,6 +4,6 @@ import { compression } from 'vite-plugin-compression2';
 
 export default defineConfig({
   base: '/console/',
-  plugins: [react(), compression({ algorithms: ['gzip'] })],
+  plugins: [react(), compression({ algorithms: ['brotliCompress', 'gzip'] })],
   build: { chunkSizeWarningLimit: 1500, reportCompressedSize: false },
 });

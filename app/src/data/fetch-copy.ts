@@ -1,7 +1,6 @@
 import type { Endpoint, Input, Output } from '@campus/core/api/endpoint';
 import type { Instant } from '@campus/core/campus-time';
 import type { Session } from '@campus/core/features/accounts/session';
-import { getConfig } from '@campus/core/features/config/contract';
 import type { Device } from '../device/device';
 
 const NOT_MODIFIED = 304;
@@ -23,8 +22,8 @@ export async function fetchCopy<E extends Endpoint>(
   cached: Copy<Output<E>> | undefined,
 ): Promise<Copy<Output<E>>> {
   const userId = session.state().profile?.id;
-  // index.html preloads the config, and a browser uses that response only for a request with no extra headers.
-  const isPreloaded = device.platform === 'web' && endpoint.path === getConfig.path;
+  // A browser uses a preloaded response only for a request with no extra headers.
+  const isPreloaded = device.preloadedPaths?.includes(endpoint.path);
   const cachedEtag = cached?.readBy === device.buildId && !isPreloaded ? cached.etag : undefined;
   let response: Response | undefined;
   try {

@@ -32,7 +32,8 @@ export interface Preferences {
   forgetPersonal: () => void;
 }
 
-function parse<T>({ schema, fallback }: Preference<T>, text = ''): T {
+function parse<T>({ schema, fallback }: Preference<T>, text: string | undefined): T {
+  if (!text) return fallback;
   try {
     return schema.parse(JSON.parse(text));
   } catch {

@@ -36,8 +36,12 @@ export interface Runtime {
 
 export async function startRuntime(device: Device, keptUntilSignOut: readonly Endpoint[]): Promise<Runtime> {
   const session = createSession(device, 'app');
-  const launchSignIn = await session.start();
-  const preferences = await loadPreferences(device.storage);
+  const [launchSignIn, storedPreferences] = await Promise.all([
+    session.start(),
+    loadPreferences(device.storage),
+  ]);
+  // A sign-in may have erased the previous user's preferences after they were read.
+  const preferences = launchSignIn ? await loadPreferences(device.storage) : storedPreferences;
   const notices = createNotices(device, preferences);
   const client = new QueryClient({
     defaultOptions: {

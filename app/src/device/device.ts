@@ -118,6 +118,8 @@ export interface Device extends SessionHost {
   appVersion: string;
   /** Differs between any two released builds, even if `appVersion` is the same. */
   buildId: string;
+  /** The API paths that the browser requests before the app's code has loaded. */
+  preloadedPaths?: readonly string[];
   storage: DeviceStorage;
   location: DeviceLocation;
   notifications: DeviceNotifications;

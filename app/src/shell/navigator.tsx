@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, startTransition, useMemo, useState } from 'react';
 import { useCampus, useDevice } from '../data';
 import { useIsWide, useTheme } from '../ui';
 import { Backgrounds } from './backgrounds';
@@ -76,7 +76,7 @@ export function Navigator(): ReactNode {
         linking={linking}
         theme={useNavigationTheme()}
         documentTitle={{ formatter: (options) => [options?.title, shortName].filter(Boolean).join(' · ') }}
-        onReady={() => setReady(true)}
+        onReady={() => startTransition(() => setReady(true))}
       >
         <TabNavigator />
         {ready && <Backgrounds />}

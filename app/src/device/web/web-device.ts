@@ -14,6 +14,10 @@ export const webDevice: Device = {
   appVersion: version,
   // The entry bundle's URL contains a hash of the app's code.
   buildId: import.meta.url,
+  preloadedPaths: Array.from(
+    document.querySelectorAll<HTMLLinkElement>('link[rel=preload][as=fetch]'),
+    ({ href }) => new URL(href).pathname,
+  ),
   serverUrl: location.origin,
   now: () => Date.now(),
   ...createSessionCrypto(crypto),

@@ -14,8 +14,9 @@ function slot<T>(store: Store, key: string, schema: z.ZodMiniType<T>): Slot<T> {
     async get() {
       if (unsaved) return unsaved.value;
       const text = await store.get(key);
+      if (!text) return undefined;
       try {
-        return schema.parse(JSON.parse(text ?? ''));
+        return schema.parse(JSON.parse(text));
       } catch {
         return undefined;
       }

@@ -1,7 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { MAX_ZOOM, MIN_ZOOM } from '@campus/core/features/map/camera';
 import { mapStyle } from '@campus/core/features/map/map-style';
-import { Map as MapLibre, type MapMouseEvent, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
+import { Map as MapLibre, type MapMouseEvent, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { MapViewProps } from '../map-view';
@@ -25,7 +25,7 @@ export function MapLibreView(props: MapViewProps): ReactNode {
       return new MapLibre({
         ...camera,
         container: element,
-        style: mapStyle(background, []) as StyleSpecification,
+        style: mapStyle(background, []),
         minZoom: MIN_ZOOM,
         maxZoom: MAX_ZOOM,
         maxPitch: 0,
@@ -53,7 +53,7 @@ export function MapLibreView(props: MapViewProps): ReactNode {
   }, []);
 
   useEffect(() => {
-    map?.setStyle(mapStyle(background, sources) as StyleSpecification, { validate: false });
+    map?.setStyle(mapStyle(background, sources), { validate: false });
   }, [map, background, sources]);
 
   useEffect(() => void move(), [map, camera]);

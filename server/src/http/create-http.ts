@@ -3,20 +3,12 @@ import formBody from '@fastify/formbody';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import pino from 'pino';
 import type { Settings } from '../settings';
+import { defaultHeaders } from './default-headers';
 import { notFound, sendError } from './errors';
 
 const BODY_LIMIT_BYTES = 1024 * 1024;
 // Bounds the time to receive a request. It must cover the largest upload on a slow connection.
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
-
-// Safe by default: a reply that may be cached, or that is a page, replaces the header concerned.
-const defaultHeaders = {
-  'cache-control': 'private, no-store',
-  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-  'referrer-policy': 'same-origin',
-  'strict-transport-security': 'max-age=31536000',
-  'x-content-type-options': 'nosniff',
-};
 
 // A write for each line would cost a tenth of a cached reply's CPU time.
 const logStream = pino.destination({ sync: true, minLength: 4096, periodicFlush: 100 });

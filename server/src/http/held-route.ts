@@ -1,42 +1,25 @@
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
 import type { Endpoint, Output, ValidInput } from '@campus/core/api/endpoint';
 import { ApiError } from '@campus/core/api/errors';
 import type { Instant } from '@campus/core/campus-time';
-import { negotiate } from '@fastify/accept-negotiator';
 import { LRUCache } from 'lru-cache';
 import type { TableName } from '../db/changes';
 import type { Hold } from '../db/hold';
-import { computeEtag, matchesEtag } from './etag';
+import { computeEtag } from './etag';
+import { type PreparedReply, prepareReply, sendPreparedReply } from './prepared-reply';
 import { JSON_MEDIA_TYPE, type Route } from './route';
 
 const INPUTS_HELD_PER_ROUTE = 200;
 
-/** By Accept-Encoding header. Clients send only a few distinct values. */
-const preferredEncodings = new LRUCache<string, 'br' | 'gzip' | 'identity'>({
-  max: 100,
-  memoMethod: (header) => negotiate(header, ['br', 'gzip']) ?? 'identity',
-});
-
-interface HeldReply {
-  etag: string;
-  identity: Buffer;
-  br?: Buffer;
-  gzip?: Buffer;
-}
-
-async function encode(endpoint: Endpoint, output: unknown, last: HeldReply | undefined): Promise<HeldReply> {
-  const identity = Buffer.from(
+async function encode(
+  endpoint: Endpoint,
+  output: unknown,
+  last: PreparedReply | undefined,
+): Promise<PreparedReply> {
+  const content = Buffer.from(
     endpoint.produces ? (output as string | Uint8Array) : JSON.stringify(endpoint.output.parse(output)),
   );
-  const etag = computeEtag(identity);
-  if (last?.etag === etag) return last;
-  if (endpoint.produces?.startsWith('image/')) return { etag, identity };
-  const [br, gzipped] = await Promise.all([
-    promisify(brotliCompress)(identity, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }),
-    promisify(gzip)(identity),
-  ]);
-  return { etag, identity, br, gzip: gzipped };
+  const etag = computeEtag(content);
+  return last?.etag === etag ? last : prepareReply(content, endpoint.produces ?? JSON_MEDIA_TYPE, etag);
 }
 
 /** A public reply that is built and compressed once, and sent with an ETag until one of its tables changes. */
@@ -46,8 +29,8 @@ export function heldRoute<E extends Endpoint<'public'>>(
   tables: readonly TableName[],
   load: (input: ValidInput<E>, now: Instant) => Output<E> | Promise<Output<E>>,
 ): Route {
-  const holdReply = (input: ValidInput<E>): (() => Promise<HeldReply | ApiError>) =>
-    hold<HeldReply | ApiError>({
+  const holdReply = (input: ValidInput<E>): (() => Promise<PreparedReply | ApiError>) =>
+    hold<PreparedReply | ApiError>({
       tables,
       async load(now, last) {
         try {
@@ -59,25 +42,17 @@ export function heldRoute<E extends Endpoint<'public'>>(
         }
       },
     });
-  const replies = new LRUCache<string, () => Promise<HeldReply | ApiError>, object>({
+  const replies = new LRUCache<string, () => Promise<PreparedReply | ApiError>, object>({
     max: INPUTS_HELD_PER_ROUTE,
     memoMethod: (_key, _stale, { context }) => holdReply(context as ValidInput<E>),
   });
-  const type = endpoint.produces ?? JSON_MEDIA_TYPE;
 
   return {
     endpoint,
     async handle({ input, request, reply }) {
       const held = await replies.memo(JSON.stringify(input), { context: input })();
       if (held instanceof ApiError) throw held;
-      reply.headers({ etag: held.etag, 'cache-control': 'public, no-cache', vary: 'accept-encoding' });
-      if (matchesEtag(request, held.etag)) return reply.code(304).send();
-      const encoding = held.br
-        ? preferredEncodings.memo(request.headers['accept-encoding'] ?? '')
-        : 'identity';
-      if (encoding !== 'identity') reply.header('content-encoding', encoding);
-      reply.type(type);
-      return held[encoding];
+      sendPreparedReply(request, reply, held);
     },
   };
 }

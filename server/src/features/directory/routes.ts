@@ -12,7 +12,7 @@ import { createSerializedRoute, route, type Route } from '../../http/route';
 import { holdPlaceMatcher, type MatchPlace } from '../buildings/match-place';
 import { createDirectorySearch, type DirectoryRecord } from './search';
 
-const REPLY_CACHE_BYTES = 16 * 1024 * 1024;
+const REPLY_CACHE_BYTES = 8 * 1024 * 1024;
 
 function buildEntry({ id, fields }: DirectoryRecord, matchPlace: MatchPlace): DirectoryEntry {
   const { kind, name, title, department, phone, email, building, room } = fields;

@@ -1,4 +1,4 @@
-import { DAY } from '@campus/core/campus-time';
+import { DAY, isoInstant } from '@campus/core/campus-time';
 import type { DirectoryFields } from '@campus/core/features/directory/content';
 import { MAX_RESULTS } from '@campus/core/features/directory/contract';
 import { searchText } from '@campus/core/search-text';
@@ -93,7 +93,7 @@ export function createDirectorySearch({
     statement: typeof prefixStatement,
     ...values: string[]
   ): Promise<DirectoryRecord[]> =>
-    (await pool.query<DirectoryRecord>({ ...statement, values: [new Date(clock.now()), ...values] })).rows;
+    (await pool.query<DirectoryRecord>({ ...statement, values: [isoInstant(clock.now()), ...values] })).rows;
 
   async function searchFuzzily(words: string[]): Promise<DirectoryRecord[]> {
     const corrections = words.map(await getSpellChecker());

@@ -3,7 +3,7 @@ import { listFavoriteStops, listNextDepartures } from '@campus/core/features/shu
 import { NO_MORE_DEPARTURES } from '@campus/core/features/shuttles/wording';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import MoonStar from 'lucide-react-native/icons/moon-star';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useCampus, useNow } from '../../data';
 import { Loaded, useGo } from '../../shell';
 import { Card, Row } from '../../ui';
@@ -25,7 +25,8 @@ function NextBuses({ timetable }: { timetable: Timetable }): ReactNode {
   const now = useNow();
   const [stopIds] = useFavoriteStopIds();
   const favorites = listFavoriteStops(timetable, stopIds, zone, now).slice(0, MAX_ROWS);
-  const otherDepartures = listNextDepartures(timetable, zone, now)
+  const departures = useMemo(() => listNextDepartures(timetable, zone, now), [timetable, zone, now]);
+  const otherDepartures = departures
     .filter(({ stopId }) => !stopIds.includes(stopId))
     .slice(0, MAX_ROWS - favorites.length);
 

@@ -1,6 +1,6 @@
 import { dateAt, type Instant, type Zone } from '../../campus-time';
 import type { Pattern, Run, ScheduledRoute, ServiceDay } from './contract';
-import { canBoard } from './departures';
+import { canBoard, truncateToMinute } from './departures';
 
 export interface RouteDirection {
   /** The GTFS `direction_id`. */
@@ -25,6 +25,23 @@ function runsToday({ runs }: Pattern, days: readonly ServiceDay[], zone: Zone, n
         ({ date, origin }) => date === today || (date < today && origin + getEndSeconds(run) * 1000 >= now),
       ),
   );
+}
+
+/** Whether every trip of `route` on today's and earlier service days ended before the minute of `now`. */
+export function hasServiceEnded(
+  days: readonly ServiceDay[],
+  route: ScheduledRoute,
+  zone: Zone,
+  now: Instant,
+): boolean {
+  const today = dateAt(zone, now);
+  const hasRunEnded = (run: Run): boolean =>
+    run.days
+      .flatMap((dayIndex) => days[dayIndex] ?? [])
+      .every(
+        ({ date, origin }) => date > today || origin + getEndSeconds(run) * 1000 < truncateToMinute(now),
+      );
+  return route.patterns.every(({ runs }) => runs.every(hasRunEnded));
 }
 
 /** Starts from the longest pattern, and inserts each stop of the others after its predecessor. */

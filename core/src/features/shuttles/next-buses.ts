@@ -7,7 +7,7 @@ import {
   listRemainingDepartures,
   type RouteSchedules,
 } from './departures';
-import { listDirections, type RouteDirection } from './directions';
+import { hasServiceEnded, listDirections, type RouteDirection } from './directions';
 
 export interface StopDepartures {
   stop: ShuttleStop;
@@ -62,6 +62,8 @@ function findNextDeparture(
   zone: Zone,
   now: Instant,
 ): Departure | undefined {
+  // Otherwise the loop would compute the departures of every stop, and find none.
+  if (hasServiceEnded(days, route, zone, now)) return undefined;
   for (const { id } of listDirections(days, route, zone, now).flatMap(({ stops }) => stops)) {
     const [next] = listRemainingDepartures({ days, routes: [route] }, id, zone, now);
     if (next) return next;

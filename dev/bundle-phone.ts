@@ -1,10 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import { readCampus } from '@campus/server/campus-folder';
+import { readCampus } from '@campus/server/campus-directory';
 import { generateProject, outputDirectory } from '@campus/server/features/phone-app/generate-project';
-import { sampleCampusFolder } from './sample-server';
+import { sampleCampusDirectory } from './sample-server';
 
 // Compiles the release entry point to Hermes bytecode for both platforms, which needs neither SDK.
-await generateProject(await readCampus(sampleCampusFolder, Date.now()), {
+await generateProject(await readCampus(sampleCampusDirectory, Date.now()), {
   serverUrl: 'https://app.wrenfield.example',
   buildNumber: 1,
 });

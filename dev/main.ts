@@ -8,7 +8,7 @@ import { claimDatabase } from './claim-database';
 import { serveLivePages } from './live-pages';
 import { databaseUrl, ensureDatabase } from './postgres';
 import { seedSampleCampus } from './sample-campus/seed';
-import { createSampleServer, sampleCampusFolder } from './sample-server';
+import { createSampleServer, sampleCampusDirectory } from './sample-server';
 import { printingMailer } from './stand-ins/mailer';
 import { mountSampleNewsSite } from './stand-ins/news-site';
 
@@ -28,7 +28,7 @@ async function start(): Promise<void> {
     PORT,
     HOST: '127.0.0.1',
     PUBLIC_URL: `http://localhost:${PORT}`,
-    CAMPUS_DIR: sampleCampusFolder,
+    CAMPUS_DIR: sampleCampusDirectory,
     SECRET_KEY: await claimDatabase(database.pool),
   });
   await migrate(database, features);

@@ -1,13 +1,13 @@
 import { spawn } from 'node:child_process';
-import { readCampus } from '@campus/server/campus-folder';
+import { readCampus } from '@campus/server/campus-directory';
 import { generateProject, outputDirectory } from '@campus/server/features/phone-app/generate-project';
-import { sampleCampusFolder } from './sample-server';
+import { sampleCampusDirectory } from './sample-server';
 
 const [platform, ...expoOptions] = process.argv.slice(2);
 const port = process.env.PORT || '3000';
 
 console.log(`Generating the sample campus's project. It connects to "npm run dev" on port ${port}.`);
-await generateProject(await readCampus(sampleCampusFolder, Date.now()), {
+await generateProject(await readCampus(sampleCampusDirectory, Date.now()), {
   serverUrl: `http://localhost:${port}`,
   buildNumber: 1,
   entryModule: '../../dev/app/index',

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { readCampus } from '@campus/server/campus-folder';
+import { readCampus } from '@campus/server/campus-directory';
 import type { Services } from '@campus/server/context';
 import type { Database } from '@campus/server/db/database';
 import { createServer, type Server } from '@campus/server/server';
@@ -7,7 +7,7 @@ import { createSampleSignOn, type SignOnProtocol } from './stand-ins/sign-on';
 import { createSampleSources } from './stand-ins/sources';
 
 export const projectRoot = join(import.meta.dirname, '..');
-export const sampleCampusFolder = join(projectRoot, 'dev/sample-campus/folder');
+export const sampleCampusDirectory = join(projectRoot, 'dev/sample-campus/campus-directory');
 
 /** The real server, with a stand-in for each university system that the caller doesn't hand in. */
 export async function createSampleServer(

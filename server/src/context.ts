@@ -2,7 +2,7 @@ import type { BillingSource } from '@campus/core/features/billing/contract';
 import type { CourseSource } from '@campus/core/features/courses/contract';
 import type { Flags } from '@campus/core/flags';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Campus } from './campus-folder';
+import type { Campus } from './campus-directory';
 import type { Changes } from './db/changes';
 import type { Database } from './db/database';
 import type { Hold } from './db/hold';

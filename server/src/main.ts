@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import closeWithGrace from 'close-with-grace';
-import { readCampus } from './campus-folder';
+import { readCampus } from './campus-directory';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { features } from './features';

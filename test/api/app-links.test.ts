@@ -1,6 +1,6 @@
-import { readCampus } from '@campus/server/campus-folder';
+import { readCampus } from '@campus/server/campus-directory';
 import { expect } from 'vitest';
-import { sampleCampusFolder } from '../../dev/sample-server';
+import { sampleCampusDirectory } from '../../dev/sample-server';
 import { campusWith, test } from '../support/api-test';
 
 const FINGERPRINT = Array(32).fill('AB').join(':');
@@ -12,7 +12,7 @@ async function fetchWellKnownFile(name: string) {
     androidFingerprints: [FINGERPRINT],
   };
   const { url } = await campusWith({
-    services: { campus: { ...(await readCampus(sampleCampusFolder, Date.now())), phoneApp } },
+    services: { campus: { ...(await readCampus(sampleCampusDirectory, Date.now())), phoneApp } },
   });
   const response = await fetch(`${url}/.well-known/${name}`, { redirect: 'error' });
   expect(response.headers.get('content-type')).toContain('application/json');

@@ -21,7 +21,7 @@ const fetchBuildings = async (campus: TestCampus) => (await campus.guest(listBui
 async function createDirectoryWithoutMap() {
   const directory = await mkdtemp(join(tmpdir(), 'campus-'));
   onTestFinished(() => rm(directory, { recursive: true }));
-  await cp('dev/sample-campus/folder', directory, {
+  await cp('dev/sample-campus/campus-directory', directory, {
     recursive: true,
     filter: (path) => !path.endsWith('map.json'),
   });

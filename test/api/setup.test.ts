@@ -3,7 +3,7 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { zoneName } from '@campus/server/cli/arguments';
-import { readCampus } from '@campus/server/campus-folder';
+import { readCampus } from '@campus/server/campus-directory';
 import { createCampusDirectory } from '@campus/server/features/setup/create-campus-directory';
 import { runChecks } from '@campus/server/features/setup/run-checks';
 import { expect, onTestFinished } from 'vitest';

@@ -26,7 +26,7 @@ test('each icon in the manifest has its declared size', async ({ campus }) => {
 });
 
 test('a campus with no icon.png gets an icon in its brand colour', async ({ campus }) => {
-  campus.context.campus.folder = `${tmpdir()}/no-such-campus`;
+  campus.context.campus.directory = `${tmpdir()}/no-such-campus`;
   const pixels = await sharp((await campus.http.inject('/icons/192.png')).rawPayload)
     .raw()
     .toBuffer();

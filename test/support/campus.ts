@@ -9,7 +9,7 @@ import { serveBuiltPages } from '@campus/server/http/built-pages';
 import { readEnvironment, serverSettings } from '@campus/server/settings';
 import { addRecord } from '../../dev/add-record';
 import { type Contents, type ImportOptions, importText } from '../../dev/import-text';
-import { createSampleServer, projectRoot, sampleCampusFolder } from '../../dev/sample-server';
+import { createSampleServer, projectRoot, sampleCampusDirectory } from '../../dev/sample-server';
 import type { SignOnProtocol } from '../../dev/stand-ins/sign-on';
 import { controlledClock } from './clock';
 import { createDatabase } from './databases';
@@ -44,7 +44,7 @@ export async function startCampus({
   const settings = readEnvironment(serverSettings, {
     DATABASE_URL: env?.DATABASE_URL ?? (await createDatabase()),
     PUBLIC_URL: url,
-    CAMPUS_DIR: sampleCampusFolder,
+    CAMPUS_DIR: sampleCampusDirectory,
     SECRET_KEY,
     LOG_LEVEL: 'error',
     ...env,

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, onTestFinished } from 'vitest';
-import { sampleCampusFolder } from '../../dev/sample-server';
+import { sampleCampusDirectory } from '../../dev/sample-server';
 import { SECRET_KEY } from './campus';
 import { freePort } from './free-port';
 
@@ -13,7 +13,7 @@ export async function startServerProcess(settings: Record<string, string>, cwd =
     HOST: '127.0.0.1',
     PORT,
     PUBLIC_URL: url,
-    CAMPUS_DIR: sampleCampusFolder,
+    CAMPUS_DIR: sampleCampusDirectory,
     SECRET_KEY,
     ...settings,
   };

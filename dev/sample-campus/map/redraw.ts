@@ -2,7 +2,7 @@
 import { convertOsm } from '@campus/server/features/map/convert-osm';
 import { writeBaseMap } from '@campus/server/features/map/map-file';
 import { withFile } from '../../import-text';
-import { sampleCampusFolder } from '../../sample-server';
+import { sampleCampusDirectory } from '../../sample-server';
 import { campusOsm } from './campus-osm';
 
-await writeBaseMap(sampleCampusFolder, await withFile('campus.osm', campusOsm(), convertOsm));
+await writeBaseMap(sampleCampusDirectory, await withFile('campus.osm', campusOsm(), convertOsm));

@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { type Command, InvalidArgumentError } from 'commander';
-import { readCampus } from '../campus-folder';
+import { readCampus } from '../campus-directory';
 import type { ImportKind } from '../imports/import-kind';
 import {
   describeProblem,
@@ -42,8 +42,9 @@ function readingOf(file: ImportFile, { column, ...options }: CommandOptions): Re
 }
 
 async function preview(kind: ImportKind, file: ImportFile, options: CommandOptions): Promise<void> {
-  const folder = process.env.CAMPUS_DIR;
-  const zone = options.zone ?? (folder ? (await readCampus(folder, systemClock.now())).zone.name : undefined);
+  const directory = process.env.CAMPUS_DIR;
+  const zone =
+    options.zone ?? (directory ? (await readCampus(directory, systemClock.now())).zone.name : undefined);
   let empty = true;
   async function* lines(): AsyncIterable<string> {
     for await (const record of kind.preview(readingOf(file, { ...options, zone }))) {

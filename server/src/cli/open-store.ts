@@ -1,4 +1,4 @@
-import { readCampus } from '../campus-folder';
+import { readCampus } from '../campus-directory';
 import type { Store } from '../context';
 import { openDatabase } from '../db/database';
 import { migrate } from '../db/migrate';

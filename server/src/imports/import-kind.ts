@@ -1,5 +1,5 @@
 import type { Area } from '@campus/core/access';
-import type { Campus } from '../campus-folder';
+import type { Campus } from '../campus-directory';
 import type { Transaction } from '../db/database';
 import type { Reading } from './reading';
 import type { Columns } from './table/columns';

@@ -40,7 +40,7 @@ async function loadAdapter<Source>(
 ): Promise<Source | null> {
   const name = environment[setting];
   if (!name) return null;
-  const exported = (await importAdapter(name, site.campus.folder).catch((error: Error) => {
+  const exported = (await importAdapter(name, site.campus.directory).catch((error: Error) => {
     throw new SetupError(
       `${setting}: can't load "${name}". Our own adapters need "npm run build" first.\n${error.message}`,
     );

@@ -9,7 +9,7 @@ import type { ImportKind } from '@campus/server/imports/import-kind';
 import { runImport } from '@campus/server/imports/run-import';
 import { withTemporaryFile } from '@campus/server/imports/temporary-file';
 import { expect, onTestFinished, test } from 'vitest';
-import { sampleCampusFolder } from '../../../dev/sample-server';
+import { sampleCampusDirectory } from '../../../dev/sample-server';
 import { seedTimetable } from '../../scenarios/shuttles';
 import { campusWith } from '../../support/api-test';
 import { MONDAY_MORNING, type TestCampus } from '../../support/campus';
@@ -20,7 +20,7 @@ const JOB_NAME = 'load_gtfs_folder';
 async function startCampusWithGtfsDirectory() {
   const directory = await mkdtemp(join(tmpdir(), 'campus-'));
   onTestFinished(() => rm(directory, { recursive: true }));
-  await cp(sampleCampusFolder, directory, { recursive: true });
+  await cp(sampleCampusDirectory, directory, { recursive: true });
   await mkdir(join(directory, 'gtfs'));
   async function writeFeed(files: FeedFiles) {
     for (const [name, text] of Object.entries(files))

@@ -3,7 +3,7 @@ import { Dimensions, Linking } from 'react-native';
 import { App } from '../../../app/src/app';
 import { nativeMap } from '../../../app/src/device/native/map-view';
 import { sampleAccounts } from '../../../dev/sample-campus/accounts';
-import baseMap from '../../../dev/sample-campus/folder/map.json';
+import baseMap from '../../../dev/sample-campus/campus-directory/map.json';
 import { visitSignOn } from '../../support/sign-on-visit';
 
 // The library's views are native, so host components with the same names stand in for them.

@@ -3,7 +3,7 @@ import { type ClassSession, getClassDay, listDates } from '@campus/core/features
 import type { Schedule } from '@campus/core/features/schedule/contract';
 import { describeException, describePlace, describeStatus } from '@campus/core/features/schedule/wording';
 import ical, { type ICalEventData, ICalEventStatus, ICalEventTransparency } from 'ical-generator';
-import type { Campus } from '../../campus-folder';
+import type { Campus } from '../../campus-directory';
 import { contentId } from '../../content/content-table';
 
 const REFRESH_SECONDS = 3600;

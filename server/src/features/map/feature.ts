@@ -11,7 +11,7 @@ export const map: Feature = {
       context,
       getBaseMap,
       [],
-      async () => (await readBaseMap(context.campus.folder)) ?? emptyBaseMap,
+      async () => (await readBaseMap(context.campus.directory)) ?? emptyBaseMap,
     ),
   ],
 };

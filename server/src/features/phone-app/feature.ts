@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { readCampus } from '../../campus-folder';
+import { readCampus } from '../../campus-directory';
 import type { Feature } from '../../feature';
 import { systemClock } from '../../services/clock';
 import { checkSetup, readEnvironment, serverSettings } from '../../settings';

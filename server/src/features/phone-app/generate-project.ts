@@ -5,7 +5,7 @@ import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import type { PhoneBuild } from '@campus/core/features/phone-app/phone-build';
 import { allFlagsOff } from '@campus/core/flags';
-import type { Campus } from '../../campus-folder';
+import type { Campus } from '../../campus-directory';
 import { SetupError } from '../../settings';
 import { readBaseMap } from '../map/map-file';
 import { drawIcons } from './draw-icons';
@@ -62,7 +62,7 @@ async function renderProjectFiles(
     'app.json': JSON.stringify({ expo }, null, 2),
     'package.json': JSON.stringify(manifest, null, 2),
     'build.json': JSON.stringify(build),
-    'map.json': JSON.stringify((await readBaseMap(campus.folder)) ?? null),
+    'map.json': JSON.stringify((await readBaseMap(campus.directory)) ?? null),
     'index.js': renderEntryFile(entryModule),
     'metro.config.js': "module.exports = require('../configure-metro.cjs')(__dirname);\n",
   };
@@ -77,7 +77,7 @@ export async function generateProject(campus: Campus, options: ProjectOptions): 
   }
   for (const [name, contents] of Object.entries(files))
     await writeFile(join(outputDirectory, name), contents);
-  await drawIcons(join(campus.folder, 'icon.png'), join(outputDirectory, 'assets'));
+  await drawIcons(join(campus.directory, 'icon.png'), join(outputDirectory, 'assets'));
   await promisify(execFile)(
     process.execPath,
     [resolveModule('expo/bin/cli'), 'prebuild', '--no-clean', '--no-install'],

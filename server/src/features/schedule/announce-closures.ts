@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { dateAt, daysBetween, type Instant, type IsoDate } from '@campus/core/campus-time';
 import { listDates } from '@campus/core/features/schedule/class-days';
 import { sql } from 'kysely';
-import type { Campus } from '../../campus-folder';
+import type { Campus } from '../../campus-directory';
 import { liveRecords } from '../../content/content-table';
 import { acquireLock, type Db } from '../../db/database';
 import { announceToAll } from '../announcements/announce';

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Person } from '@campus/core/adapter';
 import { dateAt, timeAt } from '@campus/core/campus-time';
-import { loadCampus } from '../../campus-folder';
+import { loadCampus } from '../../campus-directory';
 import type { WithStore } from '../../cli/open-store';
 import { systemClock as clock } from '../../services/clock';
 import { identityFromSettings } from '../../services/identity';
@@ -41,7 +41,7 @@ function getLookupPerson(studentId: string | undefined): Person {
 
 async function checkCampusDirectory({ environment }: CheckInput): Promise<string> {
   const campus = await loadCampus(environment);
-  const iconPath = join(campus.folder, 'icon.png');
+  const iconPath = join(campus.directory, 'icon.png');
   if (!existsSync(iconPath))
     throw new SetupError(`${iconPath} is missing. Add a PNG of 1024 by 1024 pixels.`);
   return `${campus.profile.name}, ${campus.zone.name}, ${campus.profile.currency}.`;
@@ -111,7 +111,7 @@ export const checks: readonly Check[] = [
   {
     subject: 'Map',
     run: async ({ environment }) =>
-      (await readBaseMap((await loadCampus(environment)).folder)) && 'map.json is valid.',
+      (await readBaseMap((await loadCampus(environment)).directory)) && 'map.json is valid.',
     setupHint: 'Generate one with: npm run campus -- map FILE.osm',
   },
   {

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { campusFile } from '../../campus-folder';
+import { campusFile } from '../../campus-directory';
 import { drawDefaultIcon } from '../../default-icon';
 import { checkSetup, SetupError } from '../../settings';
 

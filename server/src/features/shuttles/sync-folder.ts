@@ -79,7 +79,7 @@ async function importFeed(store: Store, { file, changedAt }: FolderFeed): Promis
 /** Loads the campus's `gtfs` folder if its contents have changed, unless an upload has come since. */
 export async function syncFolder(store: Store): Promise<void> {
   const { db, campus, clock } = store;
-  const feed = await newestFeed(join(campus.folder, 'gtfs'));
+  const feed = await newestFeed(join(campus.directory, 'gtfs'));
   const seen = await db.selectFrom('shuttleFolder').select('digest').executeTakeFirst();
   if (!feed || feed.digest === seen?.digest) return;
 

@@ -57,7 +57,7 @@ export const campusFile = z.strictObject({
 
 /** Everything particular to one university that is not in the database. */
 export interface Campus {
-  folder: string;
+  directory: string;
   profile: CampusProfile;
   zone: Zone;
   format: CampusFormat;
@@ -69,16 +69,16 @@ async function readJson(path: string): Promise<unknown> {
     return JSON.parse(new TextDecoder().decode(await readFile(path)));
   } catch (error) {
     throw new SetupError(
-      `Can't read ${path}: ${(error as Error).message}\nCAMPUS_DIR names the folder that holds it.`,
+      `Can't read ${path}: ${(error as Error).message}\nCAMPUS_DIR names the directory that holds it.`,
     );
   }
 }
 
-export async function readCampus(folder: string, now: Instant): Promise<Campus> {
-  const path = join(folder, 'campus.json');
+export async function readCampus(directory: string, now: Instant): Promise<Campus> {
+  const path = join(directory, 'campus.json');
   const { timeZone, phoneApp, ...profile } = checkSetup(path, campusFile, await readJson(path));
   const zone = zoneNamed(timeZone, now, profile.locale);
-  return { folder, profile, phoneApp, zone, format: campusFormat(zone, profile.locale, profile.currency) };
+  return { directory, profile, phoneApp, zone, format: campusFormat(zone, profile.locale, profile.currency) };
 }
 
 /** Reads the campus that CAMPUS_DIR names, for a command that needs no other setting. */

@@ -19,7 +19,8 @@ const readProjectFile = (path: string) => readFileSync(join(PROJECT_DIRECTORY, p
 /** File contents by path. Xcode object ids are random, so they are masked. */
 function readTree(directory: string) {
   const paths = readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
+    // The template's .gitignore excludes project.xcworkspace, which Xcode recreates.
+    .filter((entry) => entry.isFile() && !entry.parentPath.includes('project.xcworkspace'))
     .map((entry) => join(entry.parentPath, entry.name));
   return Object.fromEntries(
     paths.map((path) => [

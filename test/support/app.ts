@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
+import axe from 'axe-core';
 import { sampleAccounts } from '../../dev/sample-campus/accounts';
 import { chooseAccount } from './sign-in';
 
@@ -81,17 +81,23 @@ export async function waitUntilInstalled(page: Page) {
     .toBe('activated');
 }
 
+/** Injects axe once a page and returns only its violations, which is much faster than a full report. */
+async function findAxeViolations(page: Page) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({
+      runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+      resultTypes: ['violations'],
+    });
+    return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  });
+}
+
 export async function expectAccessible(page: Page) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     // The app takes a frame or two to redraw in the other scheme.
-    await expect(async () => {
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-        .analyze();
-      expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
-    }).toPass({ timeout: 20_000 });
+    await expect.poll(() => findAxeViolations(page), { timeout: 20_000 }).toEqual([]);
   }
 }
 

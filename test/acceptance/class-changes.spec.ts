@@ -26,11 +26,11 @@ test('class change: a lecturer cancels a meeting with a note, and undoes it', as
   await openChangeSheet(page);
   await page.getByLabel('Note to students').fill('Read chapter 4.');
   await button(page, 'Cancel and tell students').click();
-  await expect(button(page, /^CS 240/)).toContainText(/Cancelled\s*Read chapter 4\./);
+  await expect(button(page, /AM, Data Structures/)).toContainText(/Cancelled\s*Read chapter 4\./);
 
   await button(page, 'Cancel or move CS 240').click();
   await button(page, 'Undo the cancellation').click();
-  await expect(button(page, /^CS 240/)).not.toContainText('Cancelled');
+  await expect(button(page, /AM, Data Structures/)).not.toContainText('Cancelled');
 });
 
 test('class change: closing with a typed note asks first, and keeps the note', async ({ page }) => {
@@ -65,7 +65,7 @@ test('class change: a student sees a cancellation on Home and gets one notificat
 
   await lecturer(changeClass, cancellation);
   await refresh(page);
-  await expect(button(page, /^CS 240/).first()).toContainText('Cancelled');
+  await expect(button(page, /AM, Data Structures/).first()).toContainText('Cancelled');
   await expect(button(page, /^Next class/)).toContainText('Linear Algebra');
   await refresh(page);
   await expect.poll(() => notifications).toMatchObject([{ title: 'CS 240 is cancelled on Mon, Mar 8' }]);

@@ -33,7 +33,7 @@ test('check 2: the week shows two Monday classes with their times, and a block o
   const blocks = getBlocks(page, 'Monday, March 8');
   await expect(blocks).toHaveText([/^CS 240\s*9:30/, /^MATH 221\s*2:10/]);
   await expect(blocks.first()).toHaveAccessibleName(
-    'CS 240, Data Structures, Monday 9:30 AM to 10:45 AM, Roebling Engineering Hall 101',
+    'CS 240, 9:30, ENG 101, Data Structures, Monday 9:30 AM to 10:45 AM, Roebling Engineering Hall 101',
   );
   await blocks.first().click();
   await expect(screenTitle(page)).toHaveText('Roebling Engineering Hall');
@@ -105,7 +105,7 @@ test('a cached empty schedule shows a new enrollment after a refresh', async ({ 
 
   await importEnrollments(campus, [{ account: 'student', crn: '101' }]);
   await refresh(page);
-  await expect(button(page, /^CS 240/)).toBeVisible();
+  await expect(button(page, /Data Structures, CS 240/)).toBeVisible();
 });
 
 test('a week-old schedule survives a restart and a failed refresh', async ({ page, campus, context }) => {
@@ -132,8 +132,8 @@ test('a student employee sees both schedules, and can change only the class that
   await openSignedIn(page, 'studentEmployee');
   await openTab(page, 'Schedule');
 
-  await expect(button(page, /^CS 240.*Teaching/)).toBeVisible();
-  await expect(button(page, /^MATH 221/)).toBeVisible();
+  await expect(button(page, /Data Structures, CS 240.*Teaching/)).toBeVisible();
+  await expect(button(page, /Linear Algebra, MATH 221/)).toBeVisible();
   await expect(button(page, /^Cancel or move/)).toHaveAccessibleName('Cancel or move CS 240');
 });
 

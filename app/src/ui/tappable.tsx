@@ -10,7 +10,7 @@ import {
 import { useColors } from './theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
-  /** What a screen reader says. Leave it out only where the text inside says it all. */
+  /** The accessible name. For voice control it must contain the visible text, in order (WCAG 2.5.3). */
   label?: string;
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;

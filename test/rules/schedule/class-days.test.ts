@@ -7,7 +7,7 @@ import {
   listUntimedCourses,
 } from '@campus/core/features/schedule/class-days';
 import type { ClassChange, Schedule } from '@campus/core/features/schedule/contract';
-import { describeException, describeStatus, getSessionLabel } from '@campus/core/features/schedule/wording';
+import { describeException, describeSession, describeStatus } from '@campus/core/features/schedule/wording';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
@@ -62,7 +62,7 @@ test('a course without meetings is listed as untimed', () => {
 
 test("a session's label has the code, title, time, building and room", () => {
   const [session] = listSessions(buildSchedule([buildCourse('CS', '14:10', '15:00')]), MONDAY);
-  expect(getSessionLabel(session, format)).toBe('CS, CS title, Monday 14:10 to 15:00, ENG Hall 101');
+  expect(describeSession(session, format)).toBe('CS title, Monday 14:10 to 15:00, ENG Hall 101');
 });
 
 describe('academic calendar', () => {

@@ -22,7 +22,7 @@ export function EmergencyScreen(): ReactNode {
               tone="danger"
               title={name}
               detail={note}
-              label={`Call ${name}, ${phone}. ${note ?? ''}`}
+              label={[`Call ${name}`, note, phone].filter(Boolean).join(', ')}
               onPress={() => openOutside(buildCallLink(phone), `This device can't call. Dial ${phone}.`)}
             >
               <Text kind="section" tabular>

@@ -6,7 +6,6 @@ import {
   describePlace,
   describeStatus,
   formatCountdown,
-  getSessionLabel,
 } from '@campus/core/features/schedule/wording';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -36,7 +35,6 @@ export function NextClassPanel({ next }: { next: NextClass }): ReactNode {
   return (
     <View style={[styles.panel, { backgroundColor: background }]}>
       <Tappable
-        label={`${heading}, ${timing}: ${getSessionLabel(session, format)}`}
         onPress={() => (buildingId ? go('Building', { id: buildingId }) : go('Schedule', { date }))}
         style={styles.body}
       >

@@ -1,5 +1,5 @@
 import { type ClassSession, isActiveSession } from '@campus/core/features/schedule/class-days';
-import { describePlace, describeStatus, getSessionLabel } from '@campus/core/features/schedule/wording';
+import { describePlace, describeStatus } from '@campus/core/features/schedule/wording';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCampus, useNow } from '../../data';
@@ -21,11 +21,10 @@ interface SessionRowProps {
   action?: ReactNode;
 }
 
-function TimeColumn({ session, showsWeekday }: SessionRowProps): ReactNode {
+function TimeColumn({ session, lines }: { session: ClassSession; lines: string[] }): ReactNode {
   const { format } = useCampus();
   const colors = useColors();
   const hasEnded = session.endsAt <= useNow();
-  const startTime = format.clockTime(session.startTime);
   return (
     <Inline gap="md" align="stretch" style={styles.timeColumn}>
       <Stack gap="none" align="end">
@@ -36,10 +35,10 @@ function TimeColumn({ session, showsWeekday }: SessionRowProps): ReactNode {
           tone={hasEnded ? 'muted' : 'text'}
           style={!isActiveSession(session) && styles.strikethrough}
         >
-          {showsWeekday ? format.date(session.date, 'shortWeekday') : startTime}
+          {lines[0]}
         </Text>
         <Text kind="detail" tone="muted" tabular>
-          {showsWeekday ? startTime : format.clockTime(session.endTime)}
+          {lines[1]}
         </Text>
         {/* Gives the column the same width in every row, in any locale and at any text size. */}
         <Text kind="detail" bold tabular aria-hidden style={styles.spacer}>
@@ -72,12 +71,26 @@ export function SessionRow({
   const badges: BadgeProps[] = isInProgress
     ? [{ label: 'Now', tone: 'success' }, ...extraBadges]
     : extraBadges;
+  const startTime = format.clockTime(session.startTime);
+  const timeLines = showsWeekday
+    ? [format.date(session.date, 'shortWeekday'), startTime]
+    : [startTime, format.clockTime(session.endTime)];
+  const detail = showsDetails ? course.code : undefined;
+  const labelParts = [
+    ...timeLines,
+    course.title,
+    detail,
+    describePlace(session),
+    statusLabel,
+    ...badges.map(({ label }) => label),
+    note,
+  ];
   return (
     <Row
       title={course.title}
-      detail={showsDetails ? course.code : undefined}
-      label={[getSessionLabel(session, format), ...badges.map(({ label }) => label)].join(', ')}
-      leadingText={<TimeColumn session={session} showsWeekday={showsWeekday} />}
+      detail={detail}
+      label={labelParts.filter(Boolean).join(', ')}
+      leadingText={<TimeColumn session={session} lines={timeLines} />}
       action={action}
       onPress={buildingId ? () => go('Building', { id: buildingId }) : undefined}
     >

@@ -1,5 +1,5 @@
 import { type ClassSession, isActiveSession } from '@campus/core/features/schedule/class-days';
-import { describeHours, formatRoomCode, getSessionLabel } from '@campus/core/features/schedule/wording';
+import { describeHours, describeSession, formatRoomCode } from '@campus/core/features/schedule/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCampus } from '../../data';
@@ -22,9 +22,15 @@ export function WeekBlock({ session, onPress }: { session: ClassSession; onPress
   const isWide = useIsWide();
   const tone = statusTones[session.status];
   const statusLabel = statusLabels[session.status];
+  const codeText = isWide ? code : addWrapPoint(code);
+  const timeText = isWide
+    ? describeHours(session, format)
+    : stripDayPeriod(format.clockTime(session.startTime));
+  const roomText = isActiveSession(session) && formatRoomCode(session);
+  const labelParts = [codeText, timeText, statusLabel, roomText, describeSession(session, format)];
   return (
     <Tappable
-      label={getSessionLabel(session, format)}
+      label={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
       style={[
         styles.block,
@@ -39,19 +45,19 @@ export function WeekBlock({ session, onPress }: { session: ClassSession; onPress
         lines={2}
         style={[styles.field, !isActiveSession(session) && styles.strikethrough]}
       >
-        {isWide ? code : addWrapPoint(code)}
+        {codeText}
       </Text>
       <Text kind="caption" lines={1} style={styles.field}>
-        {isWide ? describeHours(session, format) : stripDayPeriod(format.clockTime(session.startTime))}
+        {timeText}
       </Text>
       {!!statusLabel && (
         <Text kind="caption" tone={tone} lines={1} style={styles.field}>
           {statusLabel}
         </Text>
       )}
-      {isActiveSession(session) && (
+      {!!roomText && (
         <Text kind="caption" tone={statusLabel ? 'text' : 'muted'} lines={2} style={styles.field}>
-          {formatRoomCode(session)}
+          {roomText}
         </Text>
       )}
       {isWide && (

@@ -1,8 +1,6 @@
 import type { Departure } from '@campus/core/features/shuttles/departures';
-import { describeDepartureTime, describeWait } from '@campus/core/features/shuttles/wording';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
-import { useCampus, useNow } from '../../data';
 import { Badge, Row, Text } from '../../ui';
 import { DepartureTime } from './departure-time';
 import { RouteBadge } from './route-badge';
@@ -23,19 +21,9 @@ export function DepartureRow({
   hasReminder,
   onPress,
 }: DepartureRowProps): ReactNode {
-  const { format } = useCampus();
-  const now = useNow();
-  const labelParts = [
-    title,
-    describeDepartureTime(departure, format),
-    describeWait(departure, now),
-    ...details,
-    hasReminder && 'Reminder set',
-  ];
   return (
     <Row
       title={title}
-      label={labelParts.filter(Boolean).join(', ')}
       leading={<RouteBadge route={departure.route} />}
       trailing={<DepartureTime departure={departure} />}
       onPress={onPress}

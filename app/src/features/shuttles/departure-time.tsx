@@ -1,5 +1,9 @@
 import type { Departure } from '@campus/core/features/shuttles/departures';
-import { describeWait, formatDepartureTime } from '@campus/core/features/shuttles/wording';
+import {
+  describeDepartureTime,
+  describeWait,
+  formatDepartureTime,
+} from '@campus/core/features/shuttles/wording';
 import type { ReactNode } from 'react';
 import { useCampus, useNow } from '../../data';
 import { Stack, Text } from '../../ui';
@@ -10,7 +14,7 @@ export function DepartureTime({ departure }: { departure: Departure }): ReactNod
   const wait = describeWait(departure, useNow());
   return (
     <Stack gap={2} align="end">
-      <Text kind="strong" tabular>
+      <Text kind="strong" tabular aria-label={describeDepartureTime(departure, format)}>
         {formatDepartureTime(departure, format)}
       </Text>
       {!!wait && (

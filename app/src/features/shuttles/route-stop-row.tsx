@@ -1,7 +1,6 @@
 import type { ShuttleStop } from '@campus/core/features/shuttles/contract';
 import type { Departure } from '@campus/core/features/shuttles/departures';
 import {
-  describeDepartureTime,
   describeHeadway,
   describePickup,
   describeWait,
@@ -52,9 +51,7 @@ export function RouteStopRow({
         <Divider />
         <Inline gap="none" style={styles.header}>
           <Tappable
-            label={[stop.name, next ? describeDepartureTime(next, format) : emptyText, wait]
-              .filter(Boolean)
-              .join(', ')}
+            label={[stop.name, summary, wait, next?.approximate && 'approximate'].filter(Boolean).join(', ')}
             aria-expanded={next && expanded}
             onPress={next ? onToggle : openStop}
             style={styles.summary}

@@ -82,11 +82,10 @@ export function describeWalk({ walkMinutes, shortGapMinutes }: WalkPlan): string
   return shortGapMinutes === 0 ? `${walk}, no break` : `${walk}, only a ${shortGapMinutes} min break`;
 }
 
-/** The accessibility label: every fact about `session`, including those that its view has no room for. */
-export function getSessionLabel(session: ClassSession, format: CampusFormat): string {
+/** The facts about `session` that a week block has no room for, for its accessibility label. */
+export function describeSession(session: ClassSession, format: CampusFormat): string {
   const { course, date, startTime, endTime, note } = session;
   const parts = [
-    course.code,
     course.title,
     `${format.date(date, 'weekday')} ${format.clockTime(startTime)} to ${format.clockTime(endTime)}`,
     describePlace(session),

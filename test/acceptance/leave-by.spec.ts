@@ -29,7 +29,7 @@ test('leave by: the schedule warns when the walk is longer than the gap', async 
   await openSignedIn(page, 'student');
   await openTab(page, 'Schedule');
 
-  await expect(button(page, /^MUS 118/)).toContainText(/\d+ min walk, only a 5 min break/);
+  await expect(button(page, /Chamber Choir, MUS 118/)).toContainText(/\d+ min walk, only a 5 min break/);
 });
 
 test('leave by: an allowed location is used, and is not sent to the server', async ({
